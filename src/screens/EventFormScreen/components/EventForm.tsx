@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { AppTextInput } from '../../../components/AppTextInput';
+import { Button } from '../../../components/Button';
+import { CategoryChips } from '../../../components/CategoryChips';
+import { DeleteEventDialog } from '../../../components/DeleteEventDialog';
+import { ScreenContent } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { MAX_NOTE_LENGTH, type NoiseEvent } from '../../../domain/noiseEvent';
+import { useEventForm } from '../../../hooks/useEventForm';
+import { ClosingHint } from './ClosingHint';
+import { DiscardGuard } from './DiscardGuard';
+import { EventOrigin } from './EventOrigin';
+import { FormErrorNotice } from './FormErrorNotice';
+import { TimesCard } from './TimesCard';
+
+interface EventFormProps {
+  /** `null` for a new event. */
+  event: NoiseEvent | null;
+  isClosing: boolean;
+}
+
+export function EventForm({ event, isClosing }: EventFormProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const [isFinished, setIsFinished] = useState(false);
+  const finishForm = (): void => setIsFinished(true);
+  const { values, error, isDirty, isSaving, dispatch, submitForm } = useEventForm({
+    event,
+    isClosing,
+    onSaved: finishForm,
+  });
+
+  // Runs after the render that disables DiscardGuard and closes the delete dialog.
+  useEffect(() => {
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
+
+  useEffect(() => {
+    if (!error) return;
+    Keyboard.dismiss();
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, [error]);
+
+  return (
+    <>
+      <ScreenContent
+        scrollRef={scrollRef}
+        footer={<Button label={t('eventForm.save')} isBusy={isSaving} onPress={submitForm} />}
+      >
+        {isClosing && !error && <ClosingHint />}
+        <TimesCard values={values} error={error} dispatch={dispatch} />
+        {error && (
+          <FormErrorNotice
+            error={error}
+            timeZone={values.timeZone}
+            onCorrect={(interval) => dispatch({ type: 'setInterval', interval })}
+          />
+        )}
+        {event && <EventOrigin event={event} />}
+        <Section title={t('eventForm.category')}>
+          <CategoryChips
+            label={t('eventForm.category')}
+            selectedCategory={values.category}
+            onSelect={(category) => dispatch({ type: 'setCategory', category })}
+          />
+        </Section>
+        <Section title={t('eventForm.note')} detail={`${values.note.length} / ${MAX_NOTE_LENGTH}`}>
+          <AppTextInput
+            label={t('eventForm.note')}
+            placeholder={t('eventForm.notePlaceholder')}
+            value={values.note}
+            onChangeText={(note) => dispatch({ type: 'setNote', note })}
+            maxLength={MAX_NOTE_LENGTH}
+            hasError={error?.code === 'noteTooLong'}
+            multiline
+            style={styles.note}
+          />
+        </Section>
+        {event && (
+          <Button
+            label={t('events.delete')}
+            variant="dangerText"
+            icon="trash-outline"
+            onPress={() => setIsConfirmingDelete(true)}
+          />
+        )}
+      </ScreenContent>
+      <DiscardGuard isEnabled={isDirty && !isFinished} />
+      {event && isConfirmingDelete && !isFinished && (
+        <DeleteEventDialog
+          event={event}
+          onDeleted={finishForm}
+          onCancel={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ note: { minHeight: 120 } });
