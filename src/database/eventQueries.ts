@@ -81,7 +81,8 @@ export async function hasEventsInInterval(
 /** From the earliest start to the latest end of the closed events; `null` if there are none. */
 export function findRecordedInterval(connection: Connection): Promise<Interval | null> {
   const selectClosedStart = (order: 'ASC' | 'DESC'): string =>
-    `(SELECT start_at FROM events WHERE end_at IS NOT NULL ORDER BY start_at ${order} LIMIT 1)`;
+    `(SELECT start_at FROM events WHERE start_at >= 0 AND end_at IS NOT NULL
+      ORDER BY start_at ${order} LIMIT 1)`;
   return connection.getFirstAsync(
     `SELECT ${selectClosedStart('ASC')} AS startAt, end_at AS endAt FROM events
      WHERE start_at >= ${selectClosedStart('DESC')} - ${MAX_EVENT_DURATION_MS} AND end_at IS NOT NULL
