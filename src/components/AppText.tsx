@@ -6,6 +6,7 @@ import type { ColorName } from '../styles/theme';
 import {
   selectFontFamily,
   TEXT_VARIANTS,
+  useTextSize,
   type FontWeight,
   type TextVariant,
 } from '../styles/typography';
@@ -25,19 +26,22 @@ export function AppText({
   color = 'textPrimary',
   isCentered = false,
   isNumeric = false,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
   const { language } = usePreferences();
-  const { fontSize, lineHeight, maxScale } = TEXT_VARIANTS[variant];
+  const { fontSize, lineHeight } = useTextSize(variant, maxFontSizeMultiplier);
   const text = typeof textProps.children === 'string' ? textProps.children : '';
   const fontFamily = selectFontFamily(isNumeric ? 'en' : language, weight, text);
   return (
     <Text
-      maxFontSizeMultiplier={maxScale}
+      allowFontScaling={false}
       style={[
-        { fontFamily, fontSize, lineHeight, color: colors[color], includeFontPadding: false },
+        { fontFamily, fontSize, color: colors[color], includeFontPadding: false },
+        // With a fixed line height, adjustsFontSizeToFit can shrink text to 4 points on iOS.
+        !textProps.adjustsFontSizeToFit && { lineHeight },
         isCentered && { textAlign: 'center' },
         isNumeric && { fontVariant: ['tabular-nums'] },
         style,

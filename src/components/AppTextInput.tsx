@@ -5,7 +5,7 @@ import { useTheme } from '../contexts/ThemeContext';
 import type { Language } from '../domain/settings';
 import { createStyleHook } from '../styles/createStyleHook';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../styles/theme';
-import { selectFontFamily, TEXT_VARIANTS } from '../styles/typography';
+import { selectFontFamily, useTextSize } from '../styles/typography';
 
 interface AppTextInputProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -27,6 +27,7 @@ export function AppTextInput({
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
   const { language: appLanguage } = usePreferences();
+  const { fontSize, lineHeight } = useTextSize('paragraph');
   // The font is fixed while the input has focus: changing it can interrupt IME composition.
   const [valueAtFocus, setValueAtFocus] = useState<string | null>(null);
   const fontFamily = selectFontFamily(
@@ -41,15 +42,15 @@ export function AppTextInput({
       placeholderTextColor={colors.textCaption}
       cursorColor={colors.brand}
       keyboardAppearance={colorScheme}
-      maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
+      allowFontScaling={false}
       // A multiline input grows with its text, so that the screen can scroll to its caret.
       scrollEnabled={!inputProps.multiline}
       onFocus={() => setValueAtFocus(inputProps.value)}
       onBlur={() => setValueAtFocus(null)}
       style={[
         styles.input,
-        { fontFamily },
-        inputProps.multiline && styles.multiline,
+        { fontFamily, fontSize },
+        inputProps.multiline && [styles.multiline, { lineHeight }],
         hasBorder && styles.bordered,
         valueAtFocus !== null && styles.focused,
         hasError && styles.invalid,
@@ -65,13 +66,11 @@ const useStyles = createStyleHook(({ colors }) => ({
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: SPACING.md,
     paddingVertical: 0,
-    fontSize: TEXT_VARIANTS.body.fontSize,
     color: colors.textPrimary,
     includeFontPadding: false,
   },
   multiline: {
     paddingVertical: SPACING.md,
-    lineHeight: TEXT_VARIANTS.paragraph.lineHeight,
     textAlignVertical: 'top',
   },
   bordered: {

@@ -2,6 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { NotoSansJP_400Regular } from '@expo-google-fonts/noto-sans-jp/400Regular';
 import { NotoSansJP_600SemiBold } from '@expo-google-fonts/noto-sans-jp/600SemiBold';
+import { useWindowDimensions } from 'react-native';
 import type { Language } from '../domain/settings';
 import { containsJapanese } from '../i18n';
 
@@ -46,3 +47,16 @@ export const TEXT_VARIANTS = {
 } satisfies Record<string, TextVariantStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/**
+ * Applies the system's text size up to a limit, for use with `allowFontScaling={false}`. Android's
+ * own `maxFontSizeMultiplier` limits the font size but not the line height.
+ */
+export function useTextSize(
+  variant: TextVariant,
+  maxScaleOverride?: number | null,
+): { fontSize: number; lineHeight: number } {
+  const { fontSize, lineHeight, maxScale } = TEXT_VARIANTS[variant];
+  const scale = Math.min(useWindowDimensions().fontScale, maxScaleOverride ?? maxScale);
+  return { fontSize: fontSize * scale, lineHeight: Math.round(lineHeight * scale) };
+}

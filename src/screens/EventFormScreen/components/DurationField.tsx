@@ -1,17 +1,17 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { AppTextInput } from '../../../components/AppTextInput';
 import { usePreferences } from '../../../contexts/PreferencesContext';
 import type { DurationText } from '../../../domain/eventForm';
 import { formatExactDuration } from '../../../i18n/durationFormat';
 import { SPACING } from '../../../styles/theme';
-import { TEXT_VARIANTS } from '../../../styles/typography';
+import { useTextSize } from '../../../styles/typography';
 import { FieldRow } from './FieldRow';
 
 const DURATION_UNITS = ['minutes', 'seconds'] as const;
-const INPUT_WIDTH = 52;
+const INPUT_WIDTH_EM = 3.25;
 const MAX_INPUT_LENGTH = 5;
 
 interface DurationFieldProps {
@@ -29,15 +29,14 @@ export function DurationField({
 }: DurationFieldProps): ReactNode {
   const { t } = useTranslation();
   const { language } = usePreferences();
-  const { fontScale } = useWindowDimensions();
-  const width = INPUT_WIDTH * Math.min(fontScale, TEXT_VARIANTS.body.maxScale);
+  const width = INPUT_WIDTH_EM * useTextSize('paragraph').fontSize;
   return (
     <FieldRow
       label={t('eventForm.duration')}
       caption={durationMs > 0 ? formatExactDuration(durationMs, language) : '—'}
     >
       {DURATION_UNITS.map((unit) => (
-        <Fragment key={unit}>
+        <View key={unit} style={styles.field}>
           <AppTextInput
             label={t(`eventForm.durationInputs.${unit}.label`)}
             value={text[unit]}
@@ -51,12 +50,13 @@ export function DurationField({
           <AppText variant="small" color="textParagraph" aria-hidden>
             {t(`eventForm.durationInputs.${unit}.unit`)}
           </AppText>
-        </Fragment>
+        </View>
       ))}
     </FieldRow>
   );
 }
 
 const styles = StyleSheet.create({
-  input: { minWidth: INPUT_WIDTH, paddingHorizontal: SPACING.xs, textAlign: 'center' },
+  field: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  input: { paddingHorizontal: SPACING.xs, textAlign: 'center' },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import type { ColorName } from '../../../styles/theme';
-import { TEXT_VARIANTS, type TextVariant } from '../../../styles/typography';
+import type { TextVariant } from '../../../styles/typography';
 
 const MAX_FONT_SCALE = 1.3;
 
@@ -36,7 +36,7 @@ export function FigureValue({ value, unit, variant, color }: FigureValueProps): 
               variant="small"
               weight="semibold"
               maxFontSizeMultiplier={MAX_FONT_SCALE}
-              style={{ lineHeight: TEXT_VARIANTS[variant].lineHeight }}
+              adjustsFontSizeToFit
             >
               {part}
             </AppText>
@@ -55,5 +55,11 @@ export function FigureValue({ value, unit, variant, color }: FigureValueProps): 
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+    paddingVertical: 2,
+  },
 });
