@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Notifier } from '../services/types';
+import type { Notifier, TimerNotification } from '../services/types';
 
 const NOTIFICATION_ID = 'timer';
 const CHANNEL_ID = 'timer';
@@ -10,11 +10,22 @@ const CATEGORY_ID = 'timer';
 const STOP_ACTION_ID = 'stop';
 const PERMISSION_REQUESTED_KEY = 'notificationPermissionRequested';
 
+async function isPresented({ eventId, title, body }: TimerNotification): Promise<boolean> {
+  const notifications = await Notifications.getPresentedNotificationsAsync();
+  return notifications.some(
+    ({ request: { content } }) =>
+      content.data?.eventId === eventId && content.title === title && content.body === body,
+  );
+}
+
 export function createNotifier(): Notifier {
+  // A post resolves before it is presented, so a dismissal can overtake it.
+  let isDismissed = false;
+
   // Without a handler, a notification that is posted in the foreground is dropped.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
-      shouldShowList: true,
+      shouldShowList: !isDismissed,
       shouldShowBanner: false,
       shouldPlaySound: false,
       shouldSetBadge: false,
@@ -40,7 +51,11 @@ export function createNotifier(): Notifier {
 
     openSystemSettings: openSettings,
 
-    async showNotification({ eventId, title, body, stopLabel, channelName }) {
+    async showNotification(notification) {
+      isDismissed = false;
+      if (await isPresented(notification)) return;
+
+      const { eventId, title, body, stopLabel, channelName } = notification;
       // The channel and the category are set on every post, because their text follows the language.
       if (Platform.OS === 'android') {
         await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
@@ -75,7 +90,10 @@ export function createNotifier(): Notifier {
       });
     },
 
-    dismissNotification: () => Notifications.dismissNotificationAsync(NOTIFICATION_ID),
+    async dismissNotification() {
+      isDismissed = true;
+      await Notifications.dismissNotificationAsync(NOTIFICATION_ID);
+    },
 
     subscribeToStop(listener) {
       function handleResponse(response: Notifications.NotificationResponse): void {

@@ -12,6 +12,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationCategoryAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(async () => []),
   addNotificationResponseReceivedListener: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -49,13 +50,17 @@ function expectCalledBefore(
   expect(first.mock.invocationCallOrder[0]).toBeLessThan(second.mock.invocationCallOrder[0]!);
 }
 
+function callForegroundHandler() {
+  const [handler] = library.setNotificationHandler.mock.calls[0]!;
+  return handler!.handleNotification({} as Notifications.Notification);
+}
+
 beforeEach(() => AsyncStorage.clear());
 
 it('lists a foreground notification without a banner, sound or badge', async () => {
   createNotifier();
 
-  const [handler] = library.setNotificationHandler.mock.calls[0]!;
-  expect(await handler!.handleNotification({} as Notifications.Notification)).toEqual({
+  expect(await callForegroundHandler()).toEqual({
     shouldShowList: true,
     shouldShowBanner: false,
     shouldPlaySound: false,
@@ -112,6 +117,26 @@ it('registers a Stop action that opens the app, with the latest label', async ()
   expect(library.setNotificationCategoryAsync).toHaveBeenLastCalledWith('timer', [
     { identifier: 'stop', buttonTitle: '停止', options: { opensAppToForeground: true } },
   ]);
+});
+
+it('does not post again what is already presented', async () => {
+  const content = { ...notification, data: { eventId: 'event-1' } };
+  (library.getPresentedNotificationsAsync as jest.Mock).mockResolvedValueOnce([
+    { request: { content } },
+  ]);
+
+  await createNotifier().showNotification(notification);
+
+  expect(library.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+it('does not present a post that a dismissal has overtaken', async () => {
+  const notifier = createNotifier();
+
+  await notifier.showNotification(notification);
+  await notifier.dismissNotification();
+
+  expect(await callForegroundHandler()).toMatchObject({ shouldShowList: false });
 });
 
 it('dismisses the notification by its identifier', async () => {

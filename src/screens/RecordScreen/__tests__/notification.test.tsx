@@ -73,6 +73,15 @@ it('stops the event when the Stop action launches the app', async () => {
   expect(services.device.getState().notification).toBeNull();
 });
 
+it('confirms the Stop action on another screen', async () => {
+  const services = await launchApp(RUNNING);
+  await pressButton('Settings');
+
+  await pressNotificationStop(services, 'open');
+
+  expect(screen.getByText('Event saved')).toBeOnTheScreen();
+});
+
 it('does not stop a later event for a repeated response', async () => {
   const services = await launchApp(RUNNING);
   await pressNotificationStop(services, 'open');
