@@ -11,7 +11,8 @@ interface LinkButtonProps {
   color?: ColorName;
   leadingIcon?: IconName;
   trailingIcon?: IconName;
-  isUnderlined?: boolean;
+  /** Underlined and aligned with the text above it, whose colour it shares. */
+  isInline?: boolean;
   isDisabled?: boolean;
 }
 
@@ -21,7 +22,7 @@ export function LinkButton({
   color = 'brand',
   leadingIcon,
   trailingIcon,
-  isUnderlined = false,
+  isInline = false,
   isDisabled = false,
 }: LinkButtonProps): ReactNode {
   return (
@@ -29,14 +30,14 @@ export function LinkButton({
       label={label}
       onPress={() => onPress()}
       disabled={isDisabled}
-      style={[styles.link, isDisabled && styles.disabled]}
+      style={[styles.link, isInline && styles.inline, isDisabled && styles.disabled]}
     >
       {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
       <AppText
         variant="small"
         weight="semibold"
         color={color}
-        style={[styles.label, isUnderlined && styles.underlined]}
+        style={[styles.label, isInline && styles.underlined]}
       >
         {label}
       </AppText>
@@ -56,6 +57,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   label: { flexShrink: 1 },
+  inline: { justifyContent: 'flex-start' },
   underlined: { textDecorationLine: 'underline' },
   disabled: { opacity: DISABLED_OPACITY },
 });

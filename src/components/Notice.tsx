@@ -53,7 +53,7 @@ export function Notice({
         </AppText>
         <View style={styles.actions}>
           {actions.map((action) => (
-            <LinkButton key={action.label} color={tone} isUnderlined {...action} />
+            <LinkButton key={action.label} color={tone} isInline {...action} />
           ))}
         </View>
       </View>

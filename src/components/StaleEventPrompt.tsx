@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { usePreferences } from '../contexts/PreferencesContext';
 import type { NoiseEvent } from '../domain/noiseEvent';
 import { useToday } from '../hooks/useClockValue';
@@ -27,6 +27,15 @@ export function StaleEventPrompt({ event }: { event: NoiseEvent }): ReactNode {
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
+
+  // Android Back may leave the app, but must not pop a screen behind the prompt.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
+      navigation.canGoBack(),
+    );
+    return () => subscription.remove();
+  }, [navigation]);
 
   if (isConfirmingDelete) {
     return (

@@ -4,6 +4,7 @@ import {
   useQuery,
   useQueryClient,
   type UseMutationResult,
+  type UseQueryResult,
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/ToastHost';
@@ -45,11 +46,9 @@ export function useSettingsMutation(): UseMutationResult<void, Error, Partial<Se
   });
 }
 
-/** `undefined` while loading, or if the count failed to load. */
-export function useEventCount(): number | undefined {
+export function useEventCount(): UseQueryResult<number> {
   const services = useServices();
-  return useQuery({ queryKey: QUERY_KEYS.eventCount, queryFn: () => loadEventCount(services) })
-    .data;
+  return useQuery({ queryKey: QUERY_KEYS.eventCount, queryFn: () => loadEventCount(services) });
 }
 
 export function useDeleteAllMutation(): UseMutationResult<void, Error, void> {

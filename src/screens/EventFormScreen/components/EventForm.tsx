@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { StyleSheet } from 'react-native';
+import {
+  KeyboardController,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { AppTextInput } from '../../../components/AppTextInput';
 import { Button } from '../../../components/Button';
 import { CategoryChips } from '../../../components/CategoryChips';
@@ -43,8 +46,8 @@ export function EventForm({ event, isClosing }: EventFormProps): ReactNode {
 
   useEffect(() => {
     if (!error) return;
-    Keyboard.dismiss();
-    scrollRef.current?.scrollTo({ y: 0 });
+    // The scroll view restores its earlier offset while the keyboard closes.
+    void KeyboardController.dismiss().then(() => scrollRef.current?.scrollTo({ y: 0 }));
   }, [error]);
 
   return (

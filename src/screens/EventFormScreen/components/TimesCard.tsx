@@ -13,25 +13,27 @@ import { DateTimeField } from './DateTimeField';
 import { DurationField } from './DurationField';
 import { FieldRow } from './FieldRow';
 
-function findInvalidField(
+function listInvalidFields(
   error: EventFormError | null,
   values: EventFormState,
-): 'start' | 'end' | 'duration' | null {
-  const isOpen = values.endAt === null;
+): ('start' | 'end' | 'duration')[] {
   switch (error?.code) {
     case 'startInFuture':
-      return 'start';
+      return ['start'];
     case 'endInFuture':
     case 'endBeforeStart':
-      return 'end';
+      return ['end'];
     case 'tooShort':
     case 'tooLong':
     case 'invalidDuration':
-      return isOpen ? 'start' : 'duration';
-    case 'overlap':
-      return isOpen || error.overlap.intersection.startAt === values.startAt ? 'start' : 'end';
+      return [values.endAt === null ? 'start' : 'duration'];
+    case 'overlap': {
+      const { intersection } = error.overlap;
+      if (intersection.startAt === values.startAt) return ['start'];
+      return intersection.endAt === values.endAt ? ['end'] : ['start', 'end'];
+    }
     default:
-      return null;
+      return [];
   }
 }
 
@@ -44,14 +46,14 @@ interface TimesCardProps {
 export function TimesCard({ values, error, dispatch }: TimesCardProps): ReactNode {
   const { t } = useTranslation();
   const { startAt, endAt, timeZone } = values;
-  const invalidField = findInvalidField(error, values);
+  const invalidFields = listInvalidFields(error, values);
   return (
     <RowCard>
       <DateTimeField
         field="start"
         instant={startAt}
         timeZone={timeZone}
-        hasError={invalidField === 'start'}
+        hasError={invalidFields.includes('start')}
         onChange={(instant) => dispatch({ type: 'setStart', instant })}
       />
       {endAt === null ? (
@@ -66,7 +68,7 @@ export function TimesCard({ values, error, dispatch }: TimesCardProps): ReactNod
           field="end"
           instant={endAt}
           timeZone={timeZone}
-          hasError={invalidField === 'end'}
+          hasError={invalidFields.includes('end')}
           onChange={(instant) => dispatch({ type: 'setEnd', instant })}
         />
       )}
@@ -74,7 +76,7 @@ export function TimesCard({ values, error, dispatch }: TimesCardProps): ReactNod
         <DurationField
           text={getDurationText(values)}
           durationMs={endAt - startAt}
-          hasError={invalidField === 'duration'}
+          hasError={invalidFields.includes('duration')}
           onChange={(text) => dispatch({ type: 'setDuration', text })}
         />
       )}

@@ -8,9 +8,11 @@ import { useDeleteAllMutation, useEventCount } from '../../../hooks/useSettingsM
 
 export function DeleteAllDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const eventCount = useEventCount();
+  const { data: eventCount, isPending } = useEventCount();
   const deletion = useDeleteAllMutation();
   const [confirmationText, setConfirmationText] = useState('');
+  if (isPending) return null;
+
   const events = eventCount
     ? t('common.eventCount', { count: eventCount })
     : t('deleteAll.allEvents');
