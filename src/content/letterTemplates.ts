@@ -58,10 +58,13 @@ const JAPANESE_SOUNDS: Record<Category, string> = {
   other: '物音',
 };
 
+const TYPED_HONORIFIC = /御中|(様|さま|さん|殿|各位)へ?[)）]?\s*([(（].*[)）])?$/;
+const PERSONAL_TITLE = /(大家|家主|オーナー|管理人|管理員|理事長|担当者?)$|担当者?[\s:：]/;
+
+/** A person takes 様 and an organisation 御中. */
 function addHonorific(recipient: string): string {
-  return /(様|さま|さん|御中|殿|各位)[)）]?$/.test(recipient) || recipient.includes('御中')
-    ? recipient
-    : `${recipient} 御中`;
+  if (TYPED_HONORIFIC.test(recipient)) return recipient;
+  return PERSONAL_TITLE.test(recipient) ? `${recipient}様` : `${recipient} 御中`;
 }
 
 const japaneseTemplate: LetterTemplate = {
@@ -71,13 +74,13 @@ const japaneseTemplate: LetterTemplate = {
   buildParagraphs: (fields) => [
     `件名：${fields.subject}`,
     addHonorific(fields.recipient),
-    `いつもお世話になっております。${fields.building || '管理いただいている建物'}に住んでいる者です。`,
+    `いつもお世話になっております。${fields.building ? `${fields.building}の` : ''}居住者です。`,
     fields.isRepeated
-      ? `このところ、室内で${JAPANESE_SOUNDS[fields.category]}が繰り返し聞こえるため、ご相談したくご連絡いたしました。記録した内容は次のとおりです。`
-      : `室内で${JAPANESE_SOUNDS[fields.category]}が聞こえたことがあり、ご相談したくご連絡いたしました。記録した内容は次のとおりです。`,
+      ? `このところ、自宅にいると${JAPANESE_SOUNDS[fields.category]}が繰り返し聞こえるため、ご相談したくご連絡いたしました。記録した内容は次のとおりです。`
+      : `先日、自宅にいる際に${JAPANESE_SOUNDS[fields.category]}が聞こえたため、ご相談したくご連絡いたしました。記録した内容は次のとおりです。`,
     fields.figures.map(({ label, value }) => `・${label}：${value}`).join('\n'),
     '集合住宅ですので、ある程度の生活音はお互いさまと承知しております。また、どこから聞こえる音なのか、はっきりとは分かっておりません。',
-    `つきましては、建物全体に向けて、${fields.hasNightNoise ? '特に夜間（22時〜翌6時）の' : ''}生活音への配慮を呼びかけるお知らせを出していただけないでしょうか。`,
+    `そのため、特定のお部屋ではなく建物全体に向けて、${fields.hasNightNoise ? '特に夜間（22時〜翌6時）の' : ''}生活音への配慮を呼びかけるお知らせを出していただけないでしょうか。`,
     'なお、私からご相談したことは、ほかの居住者の方には伏せていただけますと幸いです。お忙しいところ恐れ入りますが、どうぞよろしくお願いいたします。',
     fields.signOff,
   ],

@@ -72,7 +72,7 @@ export const en = {
     emptyDatabase: 'No noise recorded yet. Tap when a noise begins.',
     emptyToday: 'No noise recorded today.',
     loadFailed: 'Couldn’t load today’s events.',
-    notificationDenied: 'Notifications are off, so none will appear. Timing still works.',
+    notificationDenied: 'No notification will appear. Timing still works.',
     clockSetBackTitle: 'The phone’s clock was set back',
     clockSetBackMessage: 'It is now earlier than the start of this noise.',
     correctTimes: 'Correct the times',
@@ -201,7 +201,7 @@ export const en = {
     replace: 'Replace',
     outdated: 'The figures or details have changed since you edited this letter.',
     unitNumberWarning:
-      '“{{unitNumber}}” looks like a unit number. It is safer not to point to a neighbour’s unit.',
+      '“{{unitNumber}}” looks like a unit number. Unless it is yours, it is safer to leave it out.',
     noEvents: 'There are no events in the last 30 days. Record at least one to send a letter.',
     emptyTitle: 'Your letter will appear here',
     emptyMessage:

@@ -19,7 +19,7 @@ export const ja: Catalogue = {
   format: {
     separator: '・',
     timeRange: '{{start}}〜{{end}}',
-    openTimeRange: '{{start}}〜計測中',
+    openTimeRange: '{{start}}から計測中',
     dateRange: '{{start}}〜{{end}}',
     dateAndTime: '{{date}} {{time}}',
     withDetail: '{{text}}（{{detail}}）',
@@ -39,7 +39,7 @@ export const ja: Catalogue = {
   tabs: { Record: '記録', Summary: '集計', Letter: '相談文', Guide: 'ガイド' },
   categories: {
     footsteps: '足音',
-    bass: '重低音・音楽',
+    bass: '重低音/音楽',
     voices: '話し声',
     impact: '衝撃音',
     other: 'その他',
@@ -74,14 +74,15 @@ export const ja: Catalogue = {
     emptyDatabase: 'まだ記録がありません。\n音が始まったらタップしてください。',
     emptyToday: '今日の記録はありません。',
     loadFailed: '今日の記録を読み込めませんでした。',
-    notificationDenied: '通知は許可されていないため表示されません。計測はそのまま続きます。',
+    notificationDenied: '通知はオフのため表示されません。計測は続きます。',
     clockSetBackTitle: '端末の時刻が変更されました',
     clockSetBackMessage: '現在の時刻が、計測の開始時刻より前になっています。',
     correctTimes: '時刻を修正',
   },
   endReview: {
-    title: '音はもっと早くやみましたか？',
-    message: '{{duration}}として保存しました。止め忘れた場合は、終了時刻を修正してください。',
+    title: '止め忘れていませんか？',
+    message:
+      '{{duration}}として保存しました。もっと早く音がやんでいた場合は、終了時刻を修正してください。',
     changeEnd: '終了時刻を変更',
     dismiss: '変更しない',
   },
@@ -160,7 +161,7 @@ export const ja: Catalogue = {
     averageUnit: '分:秒',
     longest: '最長',
     chartTitle: { minutes: '時間帯別（分）', seconds: '時間帯別（秒）' },
-    day: '日中',
+    day: '昼間',
     chartHint: 'グラフをタップすると詳しく表示します',
     whyTitle: '時間帯が大切な理由',
     whyJudgement:
@@ -196,10 +197,10 @@ export const ja: Catalogue = {
     regenerateTitle: '本文を作り直しますか？',
     regenerateMessage: '最新の集計で本文を作り直します。編集した内容は失われます。',
     switchLanguageMessage: '言語を切り替えて本文を作り直します。編集した内容は失われます。',
-    replace: '置き換える',
+    replace: '作り直す',
     outdated: '本文を編集したあとで、集計や入力内容が変わっています。',
     unitNumberWarning:
-      '「{{unitNumber}}」は部屋番号のようです。相手の部屋を特定する書き方は、避けるのが安全です。',
+      '「{{unitNumber}}」は部屋番号のようです。ご自身の部屋以外は、書かないほうが安心です。',
     noEvents: '過去30日間の記録がありません。1件以上記録すると、相談文を送れます。',
     emptyTitle: 'ここに相談文が表示されます',
     emptyMessage: '集計をもとに、相手を特定せず、建物全体へのお知らせをお願いする文面を作ります。',
@@ -225,8 +226,7 @@ export const ja: Catalogue = {
     callNumber: '{{phoneNumber}}に電話',
     copyNumber: '{{phoneNumber}}をコピー',
     dialerFailedTitle: '{{phoneNumber}}におかけください',
-    dialerFailedMessage:
-      '電話アプリを開けませんでした。お近くの電話から、この番号におかけください。',
+    dialerFailedMessage: '電話アプリを開けませんでした。この番号を直接入力しておかけください。',
     writeLetter: '相談文を作る',
     readNext: '次のステップ',
     createReport: '騒音記録表を作る',
@@ -291,8 +291,7 @@ export const ja: Catalogue = {
       foreign:
         'このアプリのバックアップではありません。「バックアップを保存」で作った.jsonファイルを、編集せずに選んでください。',
       newerVersion: '新しいバージョンで作られたバックアップです。先にアプリを更新してください。',
-      invalidEvent:
-        'ファイル内の{{eventNumber}}件目の記録に、不足している値か正しくない値があります。',
+      invalidEvent: 'ファイル内の{{eventNumber}}件目の記録に、不足や誤りがあります。',
       unreadable:
         'ファイルを読み込めませんでした。この端末に保存してから、もう一度お試しください。',
     },
@@ -303,7 +302,7 @@ export const ja: Catalogue = {
     title: '騒音記録表',
     introTitle: 'そのまま渡せる記録表',
     introMessage:
-      '集計、時間帯別のグラフ、1件ごとの記録をA4のPDFにまとめます。部屋番号や名前は追加されません。',
+      '集計、時間帯別のグラフ、1件ごとの記録をA4のPDFにまとめます。部屋番号や名前が自動で入ることはありません。',
     period: '期間',
     periods: { last30Days: '過去30日間', allEvents: 'すべての記録' },
     periodEmpty: '記録なし',
@@ -318,7 +317,7 @@ export const ja: Catalogue = {
     title: '騒音記録表',
     fileNameStem: '騒音記録表',
     createdOn: '作成日：{{date}}',
-    chartLegend: '灰色の背景に黒い棒：夜間（22:00〜06:00）　白い棒：日中',
+    chartLegend: '灰色の背景に黒い棒：夜間（22:00〜06:00）　白い棒：昼間',
     eventsHeading: '記録一覧',
     columns: {
       number: 'No.',

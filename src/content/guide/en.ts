@@ -77,7 +77,7 @@ export const en: GuideText = {
         'Several municipalities lend a sound meter free for about a week. Ask whether theirs suits low sounds.',
       ],
       advice:
-        'Time each spell from start to end. When you write to management, describe the sound and the hours, and leave the source open.',
+        'Time each spell from start to end. When you write to management, describe the sound and the hours without guessing where it comes from.',
     },
     voices: {
       title: 'Voices',
@@ -150,7 +150,7 @@ export const en: GuideText = {
         'A post can be copied before you delete it, and it may reveal where you live.',
       ],
       advice:
-        'Put what happened in the event’s note, which stays on your phone. Show your record only to those who can act: management, the local office or a legal adviser.',
+        'Put what happened in the event’s note, which stays on your phone. Show your record only to those who can act: management, your city or ward office or a legal adviser.',
     },
   },
   contacts: {

@@ -56,6 +56,8 @@ it.each([
   ['田中様　', '田中様'],
   ['さくら管理 御中', 'さくら管理 御中'],
   ['大家さん', '大家さん'],
+  ['田中様（さくら管理）', '田中様（さくら管理）'],
+  ['ご担当者', 'ご担当者様'],
   [' ', '管理会社 御中'],
 ])('addresses "%s" as "%s"', (recipient, expectedLine) => {
   expect(buildTestLetter('ja', { recipient }).body.split('\n')).toContain(expectedLine);

@@ -32,7 +32,7 @@ export function TimerPanel({ today, justSavedEvent }: TimerPanelProps): ReactNod
 
   return (
     <View style={styles.panel}>
-      <View style={styles.timer}>
+      <View style={styles.centered}>
         <TimerStatus
           today={today}
           openEvent={openEvent}
@@ -55,7 +55,9 @@ export function TimerPanel({ today, justSavedEvent }: TimerPanelProps): ReactNod
         />
       </View>
       {openEvent && settings.notificationsOn && isNotificationDenied && (
-        <Footnote icon="notifications-off-outline" text={t('record.notificationDenied')} />
+        <View style={styles.centered}>
+          <Footnote icon="notifications-off-outline" text={t('record.notificationDenied')} />
+        </View>
       )}
       {eventInSheet && <CategorySheet event={eventInSheet} onClose={() => setEventInSheet(null)} />}
     </View>
@@ -64,5 +66,5 @@ export function TimerPanel({ today, justSavedEvent }: TimerPanelProps): ReactNod
 
 const styles = StyleSheet.create({
   panel: { paddingTop: SPACING.sm, gap: SPACING.sm },
-  timer: { alignItems: 'center' },
+  centered: { alignItems: 'center' },
 });
