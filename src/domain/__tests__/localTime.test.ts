@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { NEW_YORK, parseInstant, TOKYO, VARIED_TIME_ZONES } from '../../../test/eventBuilders';
 import { formatTime } from '../../i18n/timeFormat';
 import {

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildEvent, parseInstant, VARIED_TIME_ZONES } from '../../../test/eventBuilders';
 import vectors from '../../../test/fixtures/summary-vectors.json';
 import { CATEGORIES, MAX_EVENT_DURATION_MS } from '../noiseEvent';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { VARIED_TIME_ZONES } from '../../../test/eventBuilders';
 import {
   createTestServices,
