@@ -11,7 +11,7 @@ const DATE_LOCALES = { en: enGB, ja };
 
 const DATE_PATTERNS = {
   short: { en: 'd MMM', ja: 'M月d日' },
-  shortWithYear: { en: 'd MMM yyyy', ja: 'yyyy年M月d日' },
+  shortWithYear: { en: 'd MMM yyyy', ja: 'yyyy/M/d' },
   long: { en: 'd MMMM', ja: 'M月d日' },
   longWithYear: { en: 'd MMMM yyyy', ja: 'yyyy年M月d日' },
   shortWeekday: { en: 'EEE d MMM', ja: 'M月d日(EEE)' },

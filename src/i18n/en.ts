@@ -304,7 +304,7 @@ export const en = {
   },
   report: {
     open: 'Noise record (PDF)',
-    openDetail: 'Every event, for management or mediation',
+    openDetail: 'For management or mediation',
     title: 'Noise record',
     introTitle: 'A record you can hand over',
     introMessage:

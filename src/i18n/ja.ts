@@ -48,7 +48,7 @@ export const ja: Catalogue = {
     writeFailed: '保存できませんでした。端末の空き容量を確認して、もう一度お試しください。',
     deleteFailed: '削除できませんでした。記録はそのまま残っています。もう一度お試しください。',
     loadTitle: '読み込めませんでした',
-    loadMessage: '記録はそのまま残っています。もう一度お試しください。',
+    loadMessage: '記録はそのまま残っています。\nもう一度お試しください。',
     launchTitle: '記録を開けませんでした',
     launchMessage: 'データは削除されていません。端末の空き容量を確認して、もう一度お試しください。',
     newerSchemaMessage:
@@ -81,8 +81,7 @@ export const ja: Catalogue = {
   },
   endReview: {
     title: '止め忘れていませんか？',
-    message:
-      '{{duration}}として保存しました。もっと早く音がやんでいた場合は、終了時刻を修正してください。',
+    message: '{{duration}}として保存しました。実際と違う場合は修正できます。',
     changeEnd: '終了時刻を変更',
     dismiss: '変更しない',
   },
@@ -128,7 +127,7 @@ export const ja: Catalogue = {
     saved: '記録を保存しました',
     pickerFailed: '日時の選択画面を開けませんでした。もう一度お試しください。',
     discardTitle: '変更を破棄しますか？',
-    discardMessage: '入力した内容は、まだ保存されていません。',
+    discardMessage: '入力した内容は保存されません。',
     keepEditing: '編集に戻る',
     discard: '破棄',
     errors: {
@@ -169,8 +168,8 @@ export const ja: Catalogue = {
     whyLimit:
       '話し合いや調停では、我慢できる限度（受忍限度）を超えているかどうかが焦点になります。音の続く長さや時間帯のほか、音の大きさなども含めて判断されます。このアプリでは、音の大きさは測りません。',
     emptyTitle: '1件以上記録すると\n集計が表示されます。',
-    emptyMessage: '音の回数や長さ、多い時間帯が分かります。',
-    outsideWindowMessage: '集計の対象は過去30日間です。保存されている記録は、すべて期間外です。',
+    emptyMessage: '音の回数や長さ、\n多い時間帯が分かります。',
+    outsideWindowMessage: '集計の対象は過去30日間です。\n今ある記録は、すべて期間外です。',
   },
   figures: {
     period: '期間',
@@ -191,7 +190,7 @@ export const ja: Catalogue = {
     signOffPlaceholder: 'お名前（任意）',
     language: '相談文の言語',
     body: '本文',
-    editHint: '本文はタップして編集できます。',
+    editHint: 'タップして編集できます',
     regenerate: '作り直す',
     regenerated: '最新の内容にしました',
     regenerateTitle: '本文を作り直しますか？',
@@ -217,7 +216,7 @@ export const ja: Catalogue = {
   },
   guide: {
     emergency: '危険を感じたらすぐ110番',
-    emergencyDetail: 'どの段階でも、安全が最優先です',
+    emergencyDetail: 'どの段階でも安全が最優先です',
     sections: { route: '相談の進め方', cases: '音の種類別のポイント', avoid: '避けたいこと' },
     step: 'ステップ {{number}} / {{total}}',
     pointsHeading: { route: 'ポイント', cases: 'ポイント', avoid: '避けたい理由' },
@@ -258,7 +257,7 @@ export const ja: Catalogue = {
     action: 'すべてのデータを削除',
     title: 'すべて削除しますか？',
     message:
-      '{{events}}の記録と相談文を削除します。元には戻せません。確認のため「DELETE」と入力してください。',
+      '{{events}}の記録と相談文を削除します。元には戻せません。\n「DELETE」と入力してください。',
     allEvents: 'すべて',
     inputLabel: 'DELETEと入力',
     done: 'すべて削除しました',
@@ -266,15 +265,15 @@ export const ja: Catalogue = {
   backup: {
     title: 'バックアップ',
     save: 'バックアップを保存',
-    saveDetail: '記録とメモをファイルにします',
-    saving: 'ファイルを準備しています…',
+    saveDetail: '記録とメモを書き出します',
+    saving: '準備しています…',
     nothingToSave: 'バックアップできる記録がまだありません。',
     restore: 'バックアップから復元',
-    restoreDetail: '今の記録は上書きされません',
-    checking: 'ファイルを確認しています…',
+    restoreDetail: '今の記録は上書きしません',
+    checking: '確認しています…',
     confirmTitle_one: '{{count}}件を追加しますか？',
     confirmTitle_other: '{{count}}件を追加しますか？',
-    confirmMessage: 'この端末の記録は、そのまま残ります。',
+    confirmMessage: '今ある記録はそのまま残ります。',
     confirm: '復元',
     willSkip_one: 'すでにある記録と同じか、時間が重なる{{count}}件はスキップします。',
     willSkip_other: 'すでにある記録と同じか、時間が重なる{{count}}件はスキップします。',

@@ -17,9 +17,10 @@ import { RADII, SPACING } from '../../../styles/theme';
 
 const PULSE_SCALE = 1.06;
 const PULSE_TIMING = { duration: 1400 };
-const RING_WIDTH = 11;
 const GLYPH_SIZE = 48;
 const COMPACT_WINDOW_HEIGHT = 700;
+const REGULAR_SIZE = { diameter: 180, ringWidth: 11, labelVariant: 'title' } as const;
+const COMPACT_SIZE = { diameter: 140, ringWidth: 7, labelVariant: 'body' } as const;
 
 interface TimerButtonProps {
   isRunning: boolean;
@@ -40,7 +41,8 @@ export function TimerButton({ isRunning, onPress }: TimerButtonProps): ReactNode
   }, [isPulsing, ringScale]);
 
   const label = t(isRunning ? 'record.stop' : 'record.start');
-  const diameter = isCompact ? 148 : 180;
+  const { diameter, ringWidth, labelVariant } = isCompact ? COMPACT_SIZE : REGULAR_SIZE;
+  const ringShape = { padding: ringWidth, borderRadius: RADII.full };
   const ringColor = { backgroundColor: `${isRunning ? colors.warning : colors.brand}16` };
   const fillColor = isRunning ? colors.stopFill : colors.startFill;
 
@@ -48,10 +50,10 @@ export function TimerButton({ isRunning, onPress }: TimerButtonProps): ReactNode
     <ScalingPressable
       label={label}
       onPress={onPress}
-      style={[styles.ring, !isCompact && styles.spaced]}
+      style={[ringShape, !isCompact && styles.spaced]}
     >
-      <Animated.View style={[StyleSheet.absoluteFill, styles.ring, ringColor, pulseStyle]} />
-      <View style={[styles.ring, ringColor]}>
+      <Animated.View style={[StyleSheet.absoluteFill, ringShape, ringColor, pulseStyle]} />
+      <View style={[ringShape, ringColor]}>
         <View
           style={[styles.disc, { width: diameter, height: diameter, backgroundColor: fillColor }]}
         >
@@ -63,7 +65,8 @@ export function TimerButton({ isRunning, onPress }: TimerButtonProps): ReactNode
             )}
           </View>
           <AppText
-            variant={isCompact ? 'heading' : 'title'}
+            variant={labelVariant}
+            weight="semibold"
             color="onFill"
             numberOfLines={1}
             adjustsFontSizeToFit
@@ -78,7 +81,6 @@ export function TimerButton({ isRunning, onPress }: TimerButtonProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  ring: { padding: RING_WIDTH, borderRadius: RADII.full },
   spaced: { marginTop: SPACING.sm },
   disc: {
     alignItems: 'center',

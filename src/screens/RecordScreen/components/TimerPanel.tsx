@@ -65,6 +65,6 @@ export function TimerPanel({ today, justSavedEvent }: TimerPanelProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingTop: SPACING.sm, gap: SPACING.sm },
+  panel: { gap: SPACING.sm },
   centered: { alignItems: 'center' },
 });

@@ -35,7 +35,7 @@ export function TodayHeader({ events }: { events: ClosedEvent[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: {
     flex: 1,
     flexDirection: 'row',
