@@ -1,11 +1,13 @@
 import { test as baseTest, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import type { DatasetSize } from '../dev/sampleEvents';
 import type { Language } from '../src/domain/settings';
 import { getTranslator } from '../src/i18n';
 import type { TabRoutes } from '../src/navigation/routes';
 
 interface LaunchOptions {
   scenarios?: string[];
+  datasetSize?: DatasetSize;
   /** The clock starts at this time and keeps running. */
   now?: string;
 }
@@ -21,9 +23,17 @@ export class AppPage {
     this.t = getTranslator(language);
   }
 
-  async launchApp({ scenarios = [], now = '2027-01-09T23:53+09:00' }: LaunchOptions = {}) {
+  async launchApp({
+    scenarios = [],
+    datasetSize,
+    now = '2027-01-09T23:53+09:00',
+  }: LaunchOptions = {}) {
     await this.page.clock.setSystemTime(new Date(now));
-    await this.page.goto(`/?${new URLSearchParams(scenarios.map((name) => ['scenario', name]))}`);
+    const parameters = [
+      ...scenarios.map((name) => `scenario=${name}`),
+      ...Object.entries(datasetSize ?? {}).map((entry) => entry.join('=')),
+    ];
+    await this.page.goto(`/?${parameters.join('&')}`);
     await this.page.locator('#root').getByRole('heading').first().waitFor();
   }
 
@@ -57,6 +67,12 @@ export class AppPage {
     await this.page.getByRole('tab', { name: this.t(`tabs.${name}`), exact: true }).click();
   }
 
+  /** Resolves once the button has changed, which is after the write. */
+  async startTimer() {
+    await this.pressButton(this.t('record.start'));
+    await this.getButton(this.t('record.stop')).waitFor();
+  }
+
   async pickValue(field: 'start' | 'end', mode: 'date' | 'time', value: string) {
     await this.pressRow(this.t(`eventForm.${field}.${mode}`));
     await this.page.locator('input.picker').fill(value);
@@ -87,6 +103,13 @@ export class AppPage {
     await (
       await fileChooser
     ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
+  }
+
+  /** Starts on Settings. */
+  async deleteAllData() {
+    await this.pressButton(this.t('deleteAll.action'));
+    await this.getTextbox(this.t('deleteAll.inputLabel')).fill('DELETE');
+    await this.pressButton(this.t('common.delete'));
   }
 
   readSharedFile(): Promise<string> {

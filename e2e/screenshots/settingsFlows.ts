@@ -47,9 +47,7 @@ export const settingsFlows: ScreenshotFlow[] = [
     async runFlow(app, captureState) {
       await app.pressButton(app.t('settings.title'));
       await captureState('settings-notifications-denied');
-      await app.pressButton(app.t('deleteAll.action'));
-      await app.getTextbox(app.t('deleteAll.inputLabel')).fill('DELETE');
-      await app.pressButton(app.t('common.delete'));
+      await app.deleteAllData();
       await captureState('settings-delete-all-error');
     },
   },
