@@ -25,7 +25,7 @@ export interface SharedFile {
   text: string;
 }
 
-export interface DeviceState {
+interface DeviceState {
   permission: NotificationPermission;
   permissionRequestCount: number;
   notification: TimerNotification | null;

@@ -12,7 +12,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { ScalingPressable } from './ScalingPressable';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'neutral' | 'danger' | 'dangerText';
+type ButtonVariant = 'primary' | 'secondary' | 'neutral' | 'danger' | 'dangerText';
 
 const VARIANT_COLORS: Record<
   ButtonVariant,

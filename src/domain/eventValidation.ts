@@ -18,7 +18,7 @@ export interface DateCorrection extends Interval {
   kind: 'endNextDay' | 'startPreviousDay';
 }
 
-export interface Overlap {
+interface Overlap {
   event: NoiseEvent;
   intersection: Interval;
 }

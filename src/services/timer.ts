@@ -20,7 +20,7 @@ import type { Settings } from '../domain/settings';
 import { END_REVIEW_THRESHOLD_MS, getOpenEventStatus } from '../domain/timer';
 import type { AppServices } from './types';
 
-export interface LastStop {
+interface LastStop {
   event: ClosedEvent;
   stoppedAt: number;
   needsEndReview: boolean;

@@ -34,7 +34,7 @@ export interface Haptics {
   playStopFeedback(): Promise<void>;
 }
 
-export interface TextFile {
+interface TextFile {
   /** Never contains text that the user typed. */
   name: string;
   mimeType: 'text/plain' | 'application/json';
@@ -61,7 +61,7 @@ export interface Mail {
   composeMessage(message: { subject: string; body: string }): Promise<void>;
 }
 
-export interface KeyValueStore {
+interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
 }
