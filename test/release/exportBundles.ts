@@ -10,7 +10,7 @@ function readOutputJson(fileName: string) {
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, fileName), 'utf8'));
 }
 
-/** Builds the production Hermes bundles and describes their contents. */
+/** Builds the Hermes bundles with separate source maps, as release builds do, and describes them. */
 export function exportBundles() {
   runExpo(['export', '--source-maps', '--dump-assetmap', '--output-dir', OUTPUT_DIRECTORY]);
   const { fileMetadata } = readOutputJson('metadata.json');

@@ -76,6 +76,10 @@ void it('links the iOS subscriber that excludes the database from backups', () =
   assert.match(linkedModules, /BackupExclusionSubscriber/);
 });
 
+void it('compiles the iOS release bytecode with a separate source map', () => {
+  assert.match(readProjectFile('ios/Monooto.xcodeproj/project.pbxproj'), /SOURCEMAP_FILE = /);
+});
+
 void it('adopts the iOS scene lifecycle', () => {
   assert.match(readProjectFile('ios/Monooto/Info.plist'), /UIApplicationSceneManifest/);
 });
