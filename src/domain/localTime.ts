@@ -2,6 +2,7 @@
  * The only module that converts between instants and wall-clock time. It uses Intl with an explicit
  * time zone, because Hermes keeps Date's local getters in the old zone after a zone change.
  */
+import { memoizeByKey } from './memoizeByKey';
 import type { Interval } from './noiseEvent';
 import { DAY_MS, floorToUnit, HOUR_MS, MINUTE_MS } from './timeUnits';
 
@@ -11,56 +12,38 @@ export type LocalDate = string;
 /** Every current UTC offset and offset transition is a multiple of this. */
 const OFFSET_STEP_MS = 15 * MINUTE_MS;
 
-interface ZoneCache {
-  formatter: Intl.DateTimeFormat;
-  offsetMsByInstant: Map<number, number>;
-}
-
-// Each Intl call crosses into native code on Hermes.
-const zoneCaches = new Map<string, ZoneCache>();
-
-function getZoneCache(timeZone: string): ZoneCache {
-  let cache = zoneCaches.get(timeZone);
-  if (!cache) {
-    const formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    });
-    cache = { formatter, offsetMsByInstant: new Map() };
-    zoneCaches.set(timeZone, cache);
-  }
-  return cache;
-}
-
-/** `instant` must be a whole minute. */
-function lookUpOffsetMs(instant: number, { formatter, offsetMsByInstant }: ZoneCache): number {
-  let offsetMs = offsetMsByInstant.get(instant);
-  if (offsetMs === undefined) {
+/** The returned function maps an instant, which must be a whole minute, to its UTC offset. */
+function createOffsetLookup(timeZone: string): (instant: number) => number {
+  const formatter = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour12: false,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  });
+  // Each Intl call crosses into native code on Hermes.
+  return memoizeByKey((instant) => {
     const parts = formatter.formatToParts(instant);
     const readPart = (type: Intl.DateTimeFormatPartTypes): number =>
       Number(parts.find((part) => part.type === type)?.value);
     const dateMs = Date.UTC(readPart('year'), readPart('month') - 1, readPart('day'));
     // With hour12: false, midnight is formatted as hour 24.
-    offsetMs =
-      dateMs + (readPart('hour') % 24) * HOUR_MS + readPart('minute') * MINUTE_MS - instant;
-    offsetMsByInstant.set(instant, offsetMs);
-  }
-  return offsetMs;
+    return dateMs + (readPart('hour') % 24) * HOUR_MS + readPart('minute') * MINUTE_MS - instant;
+  });
 }
+
+const getOffsetLookup = memoizeByKey(createOffsetLookup);
 
 /** Costs one Intl call per UTC day, and more only on a day with an offset transition. */
 function getUtcOffsetMs(instant: number, timeZone: string): number {
-  const cache = getZoneCache(timeZone);
+  const lookUpOffsetMs = getOffsetLookup(timeZone);
   const utcDayStart = floorToUnit(instant, DAY_MS);
-  const dayStartOffsetMs = lookUpOffsetMs(utcDayStart, cache);
-  return dayStartOffsetMs === lookUpOffsetMs(utcDayStart + DAY_MS, cache)
+  const dayStartOffsetMs = lookUpOffsetMs(utcDayStart);
+  return dayStartOffsetMs === lookUpOffsetMs(utcDayStart + DAY_MS)
     ? dayStartOffsetMs
-    : lookUpOffsetMs(floorToUnit(instant, OFFSET_STEP_MS), cache);
+    : lookUpOffsetMs(floorToUnit(instant, OFFSET_STEP_MS));
 }
 
 function getWallClockMs(instant: number, timeZone: string): number {
@@ -73,7 +56,7 @@ function formatIsoDate(wallClockMs: number): LocalDate {
 
 export function isSupportedTimeZone(timeZone: string): boolean {
   try {
-    getZoneCache(timeZone);
+    getOffsetLookup(timeZone);
     return true;
   } catch {
     return false;

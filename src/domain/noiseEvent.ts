@@ -4,7 +4,7 @@ export const CATEGORIES = ['footsteps', 'bass', 'voices', 'impact', 'other'] as 
 export type Category = (typeof CATEGORIES)[number];
 
 export const EVENT_SOURCES = ['live', 'manual'] as const;
-type Source = (typeof EVENT_SOURCES)[number];
+export type Source = (typeof EVENT_SOURCES)[number];
 
 export const MIN_EVENT_DURATION_MS = SECOND_MS;
 export const MAX_EVENT_DURATION_MS = 12 * HOUR_MS;

@@ -25,7 +25,7 @@ export const REPORT_CSS = `
   tr, .event, footer { break-inside: avoid; page-break-inside: avoid; }
   .event { padding: 1mm 0; border-bottom: 0.5pt solid #999; }
   th .event { border-top: 1pt solid #000; border-bottom: 1pt solid #000; }
-  .cells { display: grid; grid-template-columns: 7% 19% 10% 14% 16% 16% 7% 11%; white-space: nowrap; }
+  .cells { display: grid; grid-template-columns: 7% 19% 10% 14% 16% 15% 7% 12%; white-space: nowrap; }
   .cells :nth-child(1), .cells :nth-child(5) { padding-right: 3mm; text-align: right; }
   .cells :nth-child(7) { padding-right: 2mm; text-align: center; }
   .note { margin: 0.5mm 0 0 7%; font-size: 8.5pt; white-space: pre-wrap; overflow-wrap: anywhere; }
