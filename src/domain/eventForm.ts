@@ -3,7 +3,7 @@ import {
   getDurationMs,
   type Category,
   type EventFields,
-  type Interval,
+  type EventTimes,
   type NoiseEvent,
 } from './noiseEvent';
 import { floorToUnit, MINUTE_MS, SECOND_MS, splitMinutesAndSeconds } from './timeUnits';
@@ -26,7 +26,7 @@ export interface EventFormState extends FormValues {
 
 export type EventFormAction =
   | { type: 'setStart' | 'setEnd'; instant: number }
-  | { type: 'setInterval'; interval: Interval }
+  | { type: 'setTimes'; times: EventTimes }
   | { type: 'setDuration'; text: DurationText }
   | { type: 'setCategory'; category: Category }
   | { type: 'setNote'; note: string };
@@ -94,8 +94,8 @@ export function reduceEventForm(state: EventFormState, action: EventFormAction):
     }
     case 'setEnd':
       return { ...state, endAt: action.instant, endFollowsStart: false, typedDuration: null };
-    case 'setInterval': {
-      const { startAt, endAt } = action.interval;
+    case 'setTimes': {
+      const { startAt, endAt } = action.times;
       return { ...state, startAt, endAt, typedDuration: null };
     }
     case 'setDuration': {

@@ -1,5 +1,5 @@
 import { mixed, number, object, string, ValidationError } from 'yup';
-import { addLocalDays, getLocalDate, replaceLocalDate } from './localTime';
+import { addLocalDays, getLocalDate, replaceLocalDate, type LocalDate } from './localTime';
 import {
   containsInterval,
   getDurationMs,
@@ -13,9 +13,18 @@ import {
   type NoiseEvent,
 } from './noiseEvent';
 
-/** A one-day shift that turns an end before the start into an event across midnight. */
-export interface DateCorrection extends Interval {
-  kind: 'endNextDay' | 'startPreviousDay';
+const DAY_SHIFTS = {
+  endNextDay: { startDays: 0, endDays: 1 },
+  endPreviousDay: { startDays: 0, endDays: -1 },
+  startPreviousDay: { startDays: -1, endDays: 0 },
+  bothPreviousDay: { startDays: -1, endDays: -1 },
+};
+
+/** The times after a one-day shift, for a time that was picked on the wrong side of midnight. */
+export interface DateCorrection extends EventTimes {
+  kind: keyof typeof DAY_SHIFTS;
+  /** The new date of the start, or of the end if only that moved. */
+  date: LocalDate;
 }
 
 interface Overlap {
@@ -24,8 +33,7 @@ interface Overlap {
 }
 
 export type TimeError =
-  | { code: 'endBeforeStart'; correction?: DateCorrection }
-  | { code: 'tooShort' | 'tooLong' | 'startInFuture' | 'endInFuture' }
+  | { code: 'endBeforeStart' | 'tooShort' | 'tooLong' | 'startInFuture' | 'endInFuture' }
   | { code: 'overlap'; overlap: Overlap };
 
 export interface TimeContext {
@@ -100,15 +108,24 @@ export function findTimeError(times: EventTimes, context: TimeContext): TimeErro
   }
 }
 
-/** The corrections to try for an end before the start, in order of preference. */
-export function listDateCorrections(
-  { startAt, endAt }: Interval,
-  timeZone: string,
-): DateCorrection[] {
+/** In order of preference. */
+const CORRECTION_KINDS: Partial<Record<TimeError['code'], DateCorrection['kind'][]>> = {
+  endBeforeStart: ['endNextDay', 'startPreviousDay'],
+  startInFuture: ['startPreviousDay', 'bothPreviousDay'],
+  endInFuture: ['endPreviousDay'],
+  tooLong: ['endPreviousDay'],
+};
+
+/** The candidate corrections for `error`, which the caller must still validate. */
+export function listDateCorrections(event: NoiseEvent, error: TimeError): DateCorrection[] {
+  const { timeZone } = event;
   const shiftDays = (instant: number, dayCount: number): number =>
     replaceLocalDate(instant, addLocalDays(getLocalDate(instant, timeZone), dayCount), timeZone);
-  return [
-    { kind: 'endNextDay', startAt, endAt: shiftDays(endAt, 1) },
-    { kind: 'startPreviousDay', startAt: shiftDays(startAt, -1), endAt },
-  ];
+  return (CORRECTION_KINDS[error.code] ?? []).map((kind) => {
+    const { startDays, endDays } = DAY_SHIFTS[kind];
+    const startAt = shiftDays(event.startAt, startDays);
+    const endAt = event.endAt === null ? null : shiftDays(event.endAt, endDays);
+    const movedInstant = startDays === 0 && endAt !== null ? endAt : startAt;
+    return { kind, startAt, endAt, date: getLocalDate(movedInstant, timeZone) };
+  });
 }

@@ -133,7 +133,7 @@ export const en = {
       tooShort: 'An event must last at least 1 second.',
       tooLong: 'An event can last at most 12 hours.',
       startInFuture: 'The start can’t be in the future. Check the date.',
-      endInFuture: 'The end can’t be in the future.',
+      endInFuture: 'The end can’t be in the future. Check the date and time.',
       overlap: 'This overlaps the event on {{time}}. Change the start or end time.',
       invalidDuration: 'Enter the minutes and seconds as whole numbers.',
       noteTooLong: 'The note can have at most 500 characters.',
@@ -141,6 +141,8 @@ export const en = {
     },
     corrections: {
       endNextDay: 'End on the next day ({{date}})',
+      endPreviousDay: 'End on the previous day ({{date}})',
+      bothPreviousDay: 'Move to the previous day ({{date}})',
       startPreviousDay: 'Start on the previous day ({{date}})',
     },
   },

@@ -143,6 +143,8 @@ export const ja: Catalogue = {
     },
     corrections: {
       endNextDay: '終了を翌日（{{date}}）にする',
+      endPreviousDay: '終了を前日（{{date}}）にする',
+      bothPreviousDay: '前日（{{date}}）の記録にする',
       startPreviousDay: '開始を前日（{{date}}）にする',
     },
   },

@@ -6,19 +6,24 @@ import {
   findTimeError,
   listDateCorrections,
   noteSchema,
+  type DateCorrection,
   type TimeError,
 } from '../domain/eventValidation';
 import {
   getOccupiedInterval,
-  isClosedEvent,
   type EventFields,
   type EventTimes,
   type NoiseEvent,
 } from '../domain/noiseEvent';
 import type { AppServices } from './types';
 
-export type SaveError = TimeError | { code: 'noteTooLong' | 'eventMissing' };
+export type SaveError =
+  (TimeError & { correction?: DateCorrection }) | { code: 'noteTooLong' | 'eventMissing' };
 export type SaveResult = { status: 'saved' } | { status: 'refused'; error: SaveError };
+
+function haveSameTimes(event: EventTimes, storedTimes: EventTimes | null): boolean {
+  return event.startAt === storedTimes?.startAt && event.endAt === storedTimes.endAt;
+}
 
 async function findSaveError(
   connection: Connection,
@@ -27,7 +32,7 @@ async function findSaveError(
   now: number,
 ): Promise<SaveError | null> {
   if (!noteSchema.isValidSync(event.note)) return { code: 'noteTooLong' };
-  if (event.startAt === storedTimes?.startAt && event.endAt === storedTimes.endAt) return null;
+  if (haveSameTimes(event, storedTimes)) return null;
 
   const openEvent = await findOpenEvent(connection);
 
@@ -39,10 +44,9 @@ async function findSaveError(
   }
 
   const error = await validateTimes(event);
-  if (error?.code === 'endBeforeStart' && isClosedEvent(event)) {
-    for (const correction of listDateCorrections(event, event.timeZone)) {
-      if ((await validateTimes(correction)) === null) return { ...error, correction };
-    }
+  if (!error) return null;
+  for (const correction of listDateCorrections(event, error)) {
+    if ((await validateTimes(correction)) === null) return { ...error, correction };
   }
   return error;
 }
@@ -89,7 +93,7 @@ export function updateEvent(
     if (error) return { status: 'refused', error };
 
     await updateEventRow(connection, event);
-    if (event.endAt !== storedEvent.endAt) await clearEndReview(connection, id);
+    if (!haveSameTimes(event, storedEvent)) await clearEndReview(connection, id);
     return { status: 'saved' };
   });
 }

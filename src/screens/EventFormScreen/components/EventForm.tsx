@@ -61,8 +61,8 @@ export function EventForm({ event, isClosing }: EventFormProps): ReactNode {
         {error && (
           <FormErrorNotice
             error={error}
-            timeZone={values.timeZone}
-            onCorrect={(interval) => dispatch({ type: 'setInterval', interval })}
+
+            onCorrect={(times) => dispatch({ type: 'setTimes', times })}
           />
         )}
         {event && <EventOrigin event={event} />}

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { usePreferences } from '../../../contexts/PreferencesContext';
-import { getLocalDate } from '../../../domain/localTime';
-import { getDurationMs, type Interval } from '../../../domain/noiseEvent';
+import { getDurationMs, type EventTimes } from '../../../domain/noiseEvent';
 import { MINUTE_MS } from '../../../domain/timeUnits';
 import type { EventFormError } from '../../../hooks/useEventForm';
 import { formatDate } from '../../../i18n/dateFormat';
@@ -11,11 +10,10 @@ import { formatEventDateAndTime } from '../../../i18n/eventFormat';
 
 interface FormErrorNoticeProps {
   error: EventFormError;
-  timeZone: string;
-  onCorrect: (interval: Interval) => void;
+  onCorrect: (times: EventTimes) => void;
 }
 
-export function FormErrorNotice({ error, timeZone, onCorrect }: FormErrorNoticeProps): ReactNode {
+export function FormErrorNotice({ error, onCorrect }: FormErrorNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { language } = usePreferences();
 
@@ -28,10 +26,9 @@ export function FormErrorNotice({ error, timeZone, onCorrect }: FormErrorNoticeP
   }
 
   const message = t(`eventForm.errors.${error.code}`);
-  if (error.code === 'endBeforeStart' && error.correction) {
+  if ('correction' in error && error.correction) {
     const { correction } = error;
-    const shiftedInstant = correction.kind === 'endNextDay' ? correction.endAt : correction.startAt;
-    const date = formatDate(getLocalDate(shiftedInstant, timeZone), 'short', language);
+    const date = formatDate(correction.date, 'short', language);
     const label = t(`eventForm.corrections.${correction.kind}`, { date });
     return (
       <ErrorNotice message={message} actions={[{ label, onPress: () => onCorrect(correction) }]} />
