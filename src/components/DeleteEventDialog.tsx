@@ -8,15 +8,11 @@ import { Dialog } from './Dialog';
 
 interface DeleteEventDialogProps {
   event: NoiseEvent;
-  onDeleted: () => void;
-  onCancel: () => void;
+  /** Called after a deletion and after Cancel. */
+  onClose: () => void;
 }
 
-export function DeleteEventDialog({
-  event,
-  onDeleted,
-  onCancel,
-}: DeleteEventDialogProps): ReactNode {
+export function DeleteEventDialog({ event, onClose }: DeleteEventDialogProps): ReactNode {
   const { t } = useTranslation();
   const { language } = usePreferences();
   const deletion = useEventDeletion();
@@ -28,11 +24,11 @@ export function DeleteEventDialog({
       message={t('events.deleteMessage', { time: formatEventDateAndTime(event, language) })}
       confirmAction={{
         label: t('common.delete'),
-        onPress: () => deletion.mutate(event.id, { onSuccess: onDeleted }),
+        onPress: () => deletion.mutate(event.id, { onSuccess: onClose }),
       }}
       errorMessage={deletion.isError ? t('errors.deleteFailed') : undefined}
       isBusy={deletion.isPending}
-      onClose={onCancel}
+      onClose={onClose}
     />
   );
 }

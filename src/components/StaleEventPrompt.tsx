@@ -22,7 +22,6 @@ export function StaleEventPrompt({ event }: { event: NoiseEvent }): ReactNode {
   const today = useToday();
   const stop = useStopMutation();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const closeDeleteDialog = (): void => setIsConfirmingDelete(false);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -38,9 +37,7 @@ export function StaleEventPrompt({ event }: { event: NoiseEvent }): ReactNode {
   }, [navigation]);
 
   if (isConfirmingDelete) {
-    return (
-      <DeleteEventDialog event={event} onDeleted={closeDeleteDialog} onCancel={closeDeleteDialog} />
-    );
+    return <DeleteEventDialog event={event} onClose={() => setIsConfirmingDelete(false)} />;
   }
   return (
     <DialogPanel

@@ -1,6 +1,6 @@
 import { getLocalDate } from '../domain/localTime';
 import type { ClosedEvent, NoiseEvent } from '../domain/noiseEvent';
-import { RESTART_DEBOUNCE_MS } from '../domain/timer';
+import { DOUBLE_TAP_INTERVAL_MS } from '../domain/timer';
 import type { Connection, SqlValue } from './connection';
 
 const COLUMNS = `id, start_at, end_at, time_zone, start_local_date, category, note, source,
@@ -25,12 +25,12 @@ function getColumnValues(event: NoiseEvent): SqlValue[] {
   ];
 }
 
-/** Returns false, inserting nothing, if an event is open or stopped within the debounce time. */
+/** Returns false if an event is open, or was stopped within DOUBLE_TAP_INTERVAL_MS. */
 export async function insertOpenEvent(connection: Connection, event: NoiseEvent): Promise<boolean> {
   const { changes } = await connection.runAsync(
     `INSERT INTO events (${COLUMNS}) SELECT ${PLACEHOLDERS}
      WHERE NOT EXISTS (
-       SELECT 1 FROM last_stop WHERE id = 1 AND ? - stopped_at BETWEEN 0 AND ${RESTART_DEBOUNCE_MS - 1}
+       SELECT 1 FROM last_stop WHERE id = 1 AND ? - stopped_at BETWEEN 0 AND ${DOUBLE_TAP_INTERVAL_MS - 1}
      )
      ON CONFLICT ((end_at IS NULL)) WHERE end_at IS NULL DO NOTHING`,
     [...getColumnValues(event), event.startAt],

@@ -1,8 +1,8 @@
 import { MAX_EVENT_DURATION_MS, MIN_EVENT_DURATION_MS } from './noiseEvent';
 import { HOUR_MS } from './timeUnits';
 
-/** A start this soon after a stop is the second tap of a double tap. */
-export const RESTART_DEBOUNCE_MS = 500;
+/** A tap that follows another by less than this is the second tap of a double tap. */
+export const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** A stopped event longer than this prompts the user to review its end time. */
 export const END_REVIEW_THRESHOLD_MS = HOUR_MS;

@@ -6,6 +6,7 @@ export const QUERY_KEYS = {
   record: ['record'],
   timerState: ['record', 'timerState'],
   dayEvents: (date: LocalDate, timeZone: string) => ['record', 'dayEvents', date, timeZone],
+  event: (eventId: string | undefined) => ['record', 'event', eventId],
   eventPages: ['record', 'eventPages'],
   summary: ['record', 'summary'],
   eventCount: ['record', 'eventCount'],

@@ -13,12 +13,14 @@ import {
   type EventFormState,
 } from '../domain/eventForm';
 import type { NoiseEvent } from '../domain/noiseEvent';
+import { DOUBLE_TAP_INTERVAL_MS } from '../domain/timer';
 import {
   addManualEvent,
   updateEvent,
   type SaveError,
   type SaveResult,
 } from '../services/eventEditing';
+import { useLatestEvent } from './useEventQueries';
 import { useExclusiveMutation } from './useExclusiveMutation';
 import { useRecordRefresh } from './useRecordRefresh';
 import { useWriteErrorHandler } from './useWriteErrorHandler';
@@ -29,7 +31,6 @@ interface EventFormOptions {
   /** `null` for a new event. */
   event: NoiseEvent | null;
   isClosing: boolean;
-  onSaved: () => void;
 }
 
 interface EventForm {
@@ -37,22 +38,25 @@ interface EventForm {
   error: EventFormError | null;
   isDirty: boolean;
   isSaving: boolean;
+  /** True once the event has been saved or deleted. */
+  isFinished: boolean;
   dispatch: (action: EventFormAction) => void;
   submitForm: () => void;
 }
 
-export function useEventForm({ event, isClosing, onSaved }: EventFormOptions): EventForm {
+export function useEventForm({ event, isClosing }: EventFormOptions): EventForm {
   const services = useServices();
   const { t } = useTranslation();
   const { settings } = useTimerState();
   const refreshRecord = useRecordRefresh();
+  const latestEvent = useLatestEvent(event?.id);
 
-  const [initialValues] = useState(() => {
-    const now = services.clock.getCurrentTimeMs();
-    return event
-      ? createEditEventForm(event, now, isClosing)
-      : createNewEventForm(now, services.clock.getTimeZone(), settings.defaultCategory);
-  });
+  const [openedAt] = useState(() => services.clock.getCurrentTimeMs());
+  const [initialValues] = useState(() =>
+    event
+      ? createEditEventForm(event, openedAt, isClosing)
+      : createNewEventForm(openedAt, services.clock.getTimeZone(), settings.defaultCategory),
+  );
   const [values, dispatch] = useReducer(reduceEventForm, initialValues);
   const [error, setError] = useState<EventFormError | null>(null);
 
@@ -72,22 +76,29 @@ export function useEventForm({ event, isClosing, onSaved }: EventFormOptions): E
       }
       await refreshRecord();
       showToast('success', t('eventForm.saved'));
-      onSaved();
     },
     onError: useWriteErrorHandler(),
   });
 
+  const isDirty = Object.keys(getChangedFields(initialValues, values)).length > 0;
+  const isSaved = save.data?.status === 'saved';
+
   return {
-    values,
+    // The notification or the stale-event prompt can close the event while the form is open.
+    values: { ...values, endAt: values.endAt ?? latestEvent?.endAt ?? null },
     error,
-    isDirty: Object.keys(getChangedFields(initialValues, values)).length > 0,
+    isDirty,
     // Stays true while the screen animates out, so that a second tap saves nothing.
-    isSaving: save.isPending || save.data?.status === 'saved',
+    isSaving: save.isPending || isSaved,
+    isFinished: isSaved || latestEvent === null,
     dispatch: (action) => {
       setError(null);
       dispatch(action);
     },
     submitForm: () => {
+      // Save lies where the list's Add button was, so a double tap there would store the defaults.
+      const openMs = Math.abs(services.clock.getCurrentTimeMs() - openedAt);
+      if (!event && !isDirty && openMs < DOUBLE_TAP_INTERVAL_MS) return;
       if (hasInvalidDurationText(values)) setError({ code: 'invalidDuration' });
       else save.mutate();
     },

@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  skipToken,
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
@@ -54,4 +55,13 @@ export function useEventSnapshot(eventId: string): UseQueryResult<NoiseEvent | n
     queryFn: () => loadEvent(services, eventId),
     staleTime: Infinity,
   });
+}
+
+/** The event as it is stored now: `null` once deleted, and `undefined` until it has loaded. */
+export function useLatestEvent(eventId: string | undefined): NoiseEvent | null | undefined {
+  const services = useServices();
+  return useQuery({
+    queryKey: QUERY_KEYS.event(eventId),
+    queryFn: eventId ? () => loadEvent(services, eventId) : skipToken,
+  }).data;
 }

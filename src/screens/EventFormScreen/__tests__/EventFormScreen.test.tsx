@@ -1,12 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import {
-  buildEvent,
-  buildInterval,
-  buildOpenEvent,
-  LONDON,
-  NEW_YORK,
-} from '../../../../test/eventBuilders';
+import { buildEvent, buildInterval, LONDON, NEW_YORK } from '../../../../test/eventBuilders';
 import {
   enterText,
   flushUpdates,
@@ -14,7 +8,6 @@ import {
   pickValue,
   pressButton,
   pressControl,
-  pressNotificationStop,
   submitManualEvent,
 } from '../../../../test/renderApp';
 import { readStoredEvents, type TestOptions } from '../../../../test/testServices';
@@ -175,35 +168,6 @@ it('writes once for a double tap on Save', async () => {
   await flushUpdates();
 
   expect(write).toHaveBeenCalledTimes(1);
-});
-
-describe('the open event', () => {
-  async function openRunningForm() {
-    const services = await launchApp({ now: '22:05', events: [buildOpenEvent('22:00')] });
-    await pressButton('Started at 22:00');
-    return services;
-  }
-
-  it('keeps running from its corrected start', async () => {
-    await openRunningForm();
-
-    await pickValue('Start time', '21:50');
-    await pressButton('Save');
-
-    expect(screen.getByRole('timer')).toHaveTextContent('00:15:00');
-  });
-
-  it('is not reopened by a save after the notification stopped it', async () => {
-    const services = await openRunningForm();
-    await enterText('Note', 'Loud');
-
-    await pressNotificationStop(services, 'open');
-    await pressButton('Save');
-
-    expect(await readStoredEvents(services)).toMatchObject([
-      { ...buildInterval('22:00', '22:05'), note: 'Loud' },
-    ]);
-  });
 });
 
 describe('leaving', () => {

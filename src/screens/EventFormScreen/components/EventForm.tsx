@@ -31,12 +31,9 @@ export function EventForm({ event, isClosing }: EventFormProps): ReactNode {
   const navigation = useNavigation();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const [isFinished, setIsFinished] = useState(false);
-  const finishForm = (): void => setIsFinished(true);
-  const { values, error, isDirty, isSaving, dispatch, submitForm } = useEventForm({
+  const { values, error, isDirty, isSaving, isFinished, dispatch, submitForm } = useEventForm({
     event,
     isClosing,
-    onSaved: finishForm,
   });
 
   // Runs after the render that disables DiscardGuard and closes the delete dialog.
@@ -98,8 +95,8 @@ export function EventForm({ event, isClosing }: EventFormProps): ReactNode {
       {event && isConfirmingDelete && !isFinished && (
         <DeleteEventDialog
           event={event}
-          onDeleted={finishForm}
-          onCancel={() => setIsConfirmingDelete(false)}
+
+          onClose={() => setIsConfirmingDelete(false)}
         />
       )}
     </>

@@ -79,6 +79,25 @@ it('shows an edit after returning from the form', async () => {
   expect(screen.getByText('Footsteps · Loud')).toBeOnTheScreen();
 });
 
+it('stores nothing when the second tap of a double tap on Add lands on Save', async () => {
+  const services = await openList({});
+
+  await pressButton('+ Add manually');
+  await pressButton('Save');
+
+  expect(await readStoredEvents(services)).toEqual([]);
+});
+
+it('stores the default times on a deliberate Save', async () => {
+  const services = await openList({});
+  await pressButton('+ Add manually');
+  services.clock.advanceTime(500);
+
+  await pressButton('Save');
+
+  expect(screen.getByText('11:55–12:00')).toBeOnTheScreen();
+});
+
 it('names the time of the event in the delete confirmation', async () => {
   await openList({ events: [event] });
 

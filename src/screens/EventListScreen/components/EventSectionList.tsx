@@ -20,7 +20,6 @@ interface EventSectionListProps {
 export function EventSectionList({ sections, onEndReached }: EventSectionListProps): ReactNode {
   const today = useToday();
   const [eventToDelete, setEventToDelete] = useState<ClosedEvent | null>(null);
-  const closeDialog = (): void => setEventToDelete(null);
 
   return (
     <>
@@ -41,7 +40,7 @@ export function EventSectionList({ sections, onEndReached }: EventSectionListPro
         )}
       />
       {eventToDelete && (
-        <DeleteEventDialog event={eventToDelete} onDeleted={closeDialog} onCancel={closeDialog} />
+        <DeleteEventDialog event={eventToDelete} onClose={() => setEventToDelete(null)} />
       )}
     </>
   );
