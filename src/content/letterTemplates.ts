@@ -35,7 +35,8 @@ const englishTemplate: LetterTemplate = {
   buildSubject: (building) =>
     `A request about noise ${building ? `at ${building}` : 'in the building'}`,
   buildParagraphs: (fields) => [
-    `Subject: ${fields.subject}\nTo: ${fields.recipient}`,
+    fields.subject,
+    `To: ${fields.recipient}`,
     'Hello,',
     `I am a resident of ${fields.building || 'the building'} and would be grateful for your help. ` +
       (fields.isRepeated
@@ -72,7 +73,7 @@ const japaneseTemplate: LetterTemplate = {
   fileNameStem: '生活音についてのご相談',
   buildSubject: (building) => `生活音についてのご相談${building ? `（${building}）` : ''}`,
   buildParagraphs: (fields) => [
-    `件名：${fields.subject}`,
+    fields.subject,
     addHonorific(fields.recipient),
     `いつもお世話になっております。${fields.building ? `${fields.building}の` : ''}居住者です。`,
     fields.isRepeated

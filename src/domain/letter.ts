@@ -90,13 +90,25 @@ export function buildLetter(
   };
 }
 
+/** A recipient that equals the default keeps following the letter's language. */
+export function editLetterInput(
+  draft: LetterDraft,
+  letter: Letter,
+  name: keyof LetterInputs,
+  value: string,
+): LetterDraft {
+  const isDefault =
+    name === 'recipient' && value === LETTER_TEMPLATES[letter.language].defaultRecipient;
+  return { ...draft, [name]: isDefault ? null : value };
+}
+
 export function discardLetterEdits(draft: LetterDraft): LetterDraft {
   return { ...draft, edited: false, body: '', generatedBody: '', generatedAt: 0 };
 }
 
 /** The first edit fixes the letter's language and records the text that it was based on. */
 export function editLetterBody(draft: LetterDraft, letter: Letter, body: string): LetterDraft {
-  if (body === letter.generatedBody) return discardLetterEdits(draft);
+  if (body !== '' && body === letter.generatedBody) return discardLetterEdits(draft);
   if (draft.edited) return { ...draft, body };
   const { language, generatedBody, generatedAt } = letter;
   return { ...draft, edited: true, body, language, generatedBody, generatedAt };

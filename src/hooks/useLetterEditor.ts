@@ -6,6 +6,7 @@ import {
   buildLetter,
   discardLetterEdits,
   editLetterBody,
+  editLetterInput,
   type Letter,
   type LetterDraft,
   type LetterInputs,
@@ -69,7 +70,7 @@ export function useLetterEditor(
   const letter = buildLetter(draft, { summary, timeZone, appLanguage });
   return {
     letter,
-    setInput: (name, value) => setDraft({ ...draft, [name]: value }),
+    setInput: (name, value) => setDraft(editLetterInput(draft, letter, name, value)),
     setBody: (body) => setDraft(editLetterBody(draft, letter, body)),
     regenerateLetter: (language) => {
       const isLanguageSwitch = language !== letter.language;

@@ -1,7 +1,13 @@
 import * as fc from 'fast-check';
 import { buildLargeDataset } from '../../../dev/sampleEvents';
 import { buildEvent, parseInstant, TOKYO } from '../../../test/eventBuilders';
-import { buildLetter, editLetterBody, EMPTY_LETTER_DRAFT, type LetterDraft } from '../letter';
+import {
+  buildLetter,
+  editLetterBody,
+  editLetterInput,
+  EMPTY_LETTER_DRAFT,
+  type LetterDraft,
+} from '../letter';
 import type { ClosedEvent } from '../noiseEvent';
 import { LANGUAGES, type Language } from '../settings';
 import { computeSummary } from '../summary';
@@ -97,6 +103,21 @@ it('treats a body that is typed back to the generated text as unedited', () => {
   const letter = buildTestLetter('en');
   const editedDraft = editLetterBody(EMPTY_LETTER_DRAFT, letter, 'Edited');
   expect(editLetterBody(editedDraft, letter, letter.generatedBody).edited).toBe(false);
+});
+
+it('treats a cleared body as edited when the window has no events', () => {
+  const letter = buildTestLetter('en', {}, []);
+  expect(editLetterBody(EMPTY_LETTER_DRAFT, letter, '').edited).toBe(true);
+});
+
+it('lets a recipient that is typed back to the default follow the language', () => {
+  const draft = editLetterInput(
+    EMPTY_LETTER_DRAFT,
+    buildTestLetter('en'),
+    'recipient',
+    'Management company',
+  );
+  expect(buildTestLetter('ja', draft).recipient).toBe('管理会社');
 });
 
 it('keeps the language of an edited draft when the app language changes', () => {

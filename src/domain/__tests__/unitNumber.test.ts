@@ -16,6 +16,8 @@ it.each([
   ['Apt. 4B', 'Apt. 4B'],
   ['flat 12, I think', 'flat 12'],
   ['unit no. 5', 'unit no. 5'],
+  ['my neighbour in 4B', '4B'],
+  ['302から聞こえます', '302'],
   ['#301', '#301'],
   ['＃３０１', '#301'],
 ])('finds the unit number in "%s"', (text, expectedMatch) => {
@@ -32,6 +34,8 @@ it.each([
   '1丁目2番3号',
   'I heard it in my room 3 times',
   'in the living room 23:00–24:00',
+  'in my room 2-3 times a night',
+  'in my room 55 dB',
   'in my flat 10 December',
   'in my room 2027-01-09',
   'in my room\n301 events',
