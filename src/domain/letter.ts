@@ -1,5 +1,6 @@
 import { LETTER_TEMPLATES } from '../content/letterTemplates';
 import { listFigures } from '../i18n/summaryFormat';
+import type { DateRange } from './localTime';
 import type { Language } from './settings';
 import type { Summary } from './summary';
 
@@ -39,7 +40,7 @@ export const EMPTY_LETTER_DRAFT: LetterDraft = {
 
 export interface LetterContext {
   summary: Summary;
-  timeZone: string;
+  period: DateRange;
   appLanguage: Language;
 }
 
@@ -56,7 +57,7 @@ export interface Letter extends LetterInputs {
 
 export function buildLetter(
   draft: LetterDraft,
-  { summary, timeZone, appLanguage }: LetterContext,
+  { summary, period, appLanguage }: LetterContext,
 ): Letter {
   const language = draft.language ?? appLanguage;
   const template = LETTER_TEMPLATES[language];
@@ -73,7 +74,7 @@ export function buildLetter(
           category: summary.dominantCategory ?? 'other',
           isRepeated: summary.count > 1,
           hasNightNoise: summary.nightMs > 0,
-          figures: listFigures(summary, timeZone, language),
+          figures: listFigures(summary, period, language),
         });
   const generatedBody = paragraphs.filter(Boolean).join('\n\n');
 

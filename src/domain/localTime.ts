@@ -67,6 +67,16 @@ export function getLocalDate(instant: number, timeZone: string): LocalDate {
   return formatIsoDate(getWallClockMs(instant, timeZone));
 }
 
+/** Both dates are inclusive. */
+export interface DateRange {
+  startDate: LocalDate;
+  endDate: LocalDate;
+}
+
+export function getDateRange({ startAt, endAt }: Interval, timeZone: string): DateRange {
+  return { startDate: getLocalDate(startAt, timeZone), endDate: getLocalDate(endAt, timeZone) };
+}
+
 /** The local date as a count of days since 1970-01-01. */
 export function getLocalDayIndex(instant: number, timeZone: string): number {
   return Math.floor(getWallClockMs(instant, timeZone) / DAY_MS);

@@ -39,10 +39,6 @@ export function getSummaryWindow(now: number): Interval {
   return { startAt: now - SUMMARY_WINDOW_MS, endAt: now };
 }
 
-export function getSummarizedInterval({ windowStart, windowEnd }: Summary): Interval {
-  return { startAt: windowStart, endAt: windowEnd };
-}
-
 /** A tie goes to the later interval. */
 function isLonger(candidate: Interval, longest: Interval): boolean {
   const differenceMs = getDurationMs(candidate) - getDurationMs(longest);

@@ -63,11 +63,11 @@ interface LetterEditor {
 
 export function useLetterEditor(
   { draft, setDraft }: DraftStore,
-  { summary, timeZone }: SummaryState,
+  { summary, period }: SummaryState,
 ): LetterEditor {
   const queryClient = useQueryClient();
   const { language: appLanguage } = usePreferences();
-  const letter = buildLetter(draft, { summary, timeZone, appLanguage });
+  const letter = buildLetter(draft, { summary, period, appLanguage });
   return {
     letter,
     setInput: (name, value) => setDraft(editLetterInput(draft, letter, name, value)),

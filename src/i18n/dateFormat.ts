@@ -2,8 +2,7 @@ import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ja } from 'date-fns/locale/ja';
 import { parseISO } from 'date-fns/parseISO';
-import { addLocalDays, getLocalDate, type LocalDate } from '../domain/localTime';
-import type { Interval } from '../domain/noiseEvent';
+import { addLocalDays, type DateRange, type LocalDate } from '../domain/localTime';
 import type { Language } from '../domain/settings';
 import { getTranslator } from '.';
 
@@ -28,14 +27,13 @@ export function formatDate(date: LocalDate, style: DateStyle, language: Language
 }
 
 export function formatDateRange(
-  { startAt, endAt }: Interval,
-  timeZone: string,
+  { startDate, endDate }: DateRange,
   style: DateStyle,
   language: Language,
 ): string {
   return getTranslator(language)('format.dateRange', {
-    start: formatDate(getLocalDate(startAt, timeZone), style, language),
-    end: formatDate(getLocalDate(endAt, timeZone), style, language),
+    start: formatDate(startDate, style, language),
+    end: formatDate(endDate, style, language),
   });
 }
 

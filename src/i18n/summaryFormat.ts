@@ -1,5 +1,6 @@
+import type { DateRange } from '../domain/localTime';
 import type { Language } from '../domain/settings';
-import { getSummarizedInterval, type Summary } from '../domain/summary';
+import type { Summary } from '../domain/summary';
 import { formatDate, formatDateRange, type DateStyle } from './dateFormat';
 import { formatDuration } from './durationFormat';
 import { formatHourRange } from './timeFormat';
@@ -27,14 +28,14 @@ interface Figure {
 }
 
 /** The period and the six figures in words, as the letter and the report list them. */
-export function listFigures(summary: Summary, timeZone: string, language: Language): Figure[] {
+export function listFigures(summary: Summary, period: DateRange, language: Language): Figure[] {
   const t = getTranslator(language);
   const formatLongDuration = (durationMs: number): string =>
     formatDuration(durationMs, language, 'long');
   return [
     {
       label: t('figures.period'),
-      value: formatDateRange(getSummarizedInterval(summary), timeZone, 'longWithYear', language),
+      value: formatDateRange(period, 'longWithYear', language),
     },
     {
       label: t('figures.count'),

@@ -4,8 +4,10 @@ import {
   hasEventsInInterval,
   listEventsInInterval,
 } from '../database/eventQueries';
-import type { Interval } from '../domain/noiseEvent';
+import { getDateRange, type DateRange } from '../domain/localTime';
+import type { ClosedEvent, Interval } from '../domain/noiseEvent';
 import { renderReportHtml } from '../domain/report';
+import type { Report } from '../domain/report/types';
 import type { Language } from '../domain/settings';
 import { computeSummary, getSummaryWindow } from '../domain/summary';
 import { getTranslator } from '../i18n';
@@ -36,27 +38,44 @@ export function loadReportIntervals({ database, clock }: AppServices): Promise<R
   return database.read((connection) => findReportIntervals(connection, clock.getCurrentTimeMs()));
 }
 
-export async function shareReport(
-  { database, clock, sharing }: AppServices,
-  { period, language, includesNotes }: ReportOptions,
-): Promise<'shared' | 'no-events'> {
+/** Each event's dates are read in its own time zone, as its row shows them. */
+function getEnclosingDateRange(events: readonly ClosedEvent[]): DateRange {
+  return events
+    .map((event) => getDateRange(event, event.timeZone))
+    .reduce((range, { startDate, endDate }) => ({
+      startDate: startDate < range.startDate ? startDate : range.startDate,
+      endDate: endDate > range.endDate ? endDate : range.endDate,
+    }));
+}
+
+function loadReport(
+  { database, clock }: AppServices,
+  options: ReportOptions,
+): Promise<Report | null> {
   const createdAt = clock.getCurrentTimeMs();
-  const content = await database.read(async (connection) => {
-    const interval = (await findReportIntervals(connection, createdAt))[period];
+  const timeZone = clock.getTimeZone();
+  return database.read(async (connection) => {
+    const interval = (await findReportIntervals(connection, createdAt))[options.period];
     if (!interval) return null;
     const events = await listEventsInInterval(connection, interval);
-    return { events, summary: computeSummary(events, interval.endAt, interval.startAt) };
+    const summary = computeSummary(events, interval.endAt, interval.startAt);
+    const period =
+      options.period === 'allEvents'
+        ? getEnclosingDateRange(events)
+        : getDateRange(interval, timeZone);
+    const { language, includesNotes } = options;
+    return { events, summary, period, createdAt, timeZone, language, includesNotes };
   });
-  if (!content) return 'no-events';
+}
 
-  const html = renderReportHtml({
-    ...content,
-    createdAt,
-    timeZone: clock.getTimeZone(),
-    language,
-    includesNotes,
-  });
-  const fileNameStem = getTranslator(language)('reportDocument.fileNameStem');
-  await sharing.sharePdf(buildDatedFileName(clock, fileNameStem, 'pdf'), html);
+export async function shareReport(
+  services: AppServices,
+  options: ReportOptions,
+): Promise<'shared' | 'no-events'> {
+  const report = await loadReport(services, options);
+  if (!report) return 'no-events';
+  const fileNameStem = getTranslator(report.language)('reportDocument.fileNameStem');
+  const fileName = buildDatedFileName(services.clock, fileNameStem, 'pdf');
+  await services.sharing.sharePdf(fileName, renderReportHtml(report));
   return 'shared';
 }

@@ -8,9 +8,10 @@ import {
   EMPTY_LETTER_DRAFT,
   type LetterDraft,
 } from '../letter';
+import { getDateRange } from '../localTime';
 import type { ClosedEvent } from '../noiseEvent';
 import { LANGUAGES, type Language } from '../settings';
-import { computeSummary } from '../summary';
+import { computeSummary, getSummaryWindow } from '../summary';
 import { DAY_MS } from '../timeUnits';
 import { findUnitNumber } from '../unitNumber';
 
@@ -25,7 +26,11 @@ function buildTestLetter(
 ) {
   return buildLetter(
     { ...EMPTY_LETTER_DRAFT, ...draft },
-    { summary: computeSummary(events, now), timeZone: TOKYO, appLanguage },
+    {
+      summary: computeSummary(events, now),
+      period: getDateRange(getSummaryWindow(now), TOKYO),
+      appLanguage,
+    },
   );
 }
 

@@ -13,7 +13,7 @@ import {
   type ClosedEvent,
   type Source,
 } from '../noiseEvent';
-import { getSummarizedInterval, type Summary } from '../summary';
+import type { Summary } from '../summary';
 import { roundToUnit, SECOND_MS } from '../timeUnits';
 import type { Report } from './types';
 
@@ -30,8 +30,8 @@ const COLUMNS = [
 const NIGHT_MARK = '●';
 const CLIPPED_MARK = '*';
 
-function isClipped(event: ClosedEvent, summary: Summary): boolean {
-  return !containsInterval(getSummarizedInterval(summary), event);
+function isClipped(event: ClosedEvent, { windowStart, windowEnd }: Summary): boolean {
+  return !containsInterval({ startAt: windowStart, endAt: windowEnd }, event);
 }
 
 /** The cells sit in one block because WebKit honours `break-inside` on blocks, not on table rows. */

@@ -17,7 +17,7 @@ export function renderReportHtml(report: Report): string {
     'longWithYear',
     language,
   );
-  const figures = listFigures(summary, timeZone, language).map(
+  const figures = listFigures(summary, report.period, language).map(
     ({ label, value }) => `<div><dt>${label}</dt><dd>${value}</dd></div>`,
   );
 

@@ -1,3 +1,4 @@
+import type { DateRange } from '../localTime';
 import type { ClosedEvent } from '../noiseEvent';
 import type { Language } from '../settings';
 import type { Summary } from '../summary';
@@ -6,8 +7,9 @@ export interface Report {
   /** Oldest first. */
   events: readonly ClosedEvent[];
   summary: Summary;
+  period: DateRange;
   createdAt: number;
-  /** The device's time zone, in which the period and `createdAt` are shown. */
+  /** The device's time zone, in which `createdAt` is shown. */
   timeZone: string;
   language: Language;
   includesNotes: boolean;

@@ -31,11 +31,11 @@ export function SummaryScreen(): ReactNode {
   return (
     <Screen title={t('tabs.Summary')}>
       <QueryView query={query}>
-        {({ summary, timeZone, hasAnyEvents }) =>
+        {({ summary, period, hasAnyEvents }) =>
           summary.count === 0 ? (
             <EmptySummary hasAnyEvents={hasAnyEvents} />
           ) : (
-            <SummaryContent summary={summary} timeZone={timeZone} />
+            <SummaryContent summary={summary} period={period} />
           )
         }
       </QueryView>

@@ -63,6 +63,15 @@ it('counts old events and events in the future whole under all events', async ()
   expect(html).toContain('<dt>Total duration</dt><dd>5 hours 20 minutes</dd>');
 });
 
+it('takes the period of all events from their own dates', async () => {
+  const { html } = await renderReport(
+    { events: [buildEvent('01:00', '01:10')], timeZone: LONDON },
+    { period: 'allEvents' },
+  );
+
+  expect(html).toContain('<dd>9 January 2027 – 9 January 2027</dd>');
+});
+
 it('leaves notes out unless they are requested', async () => {
   expect((await renderReport({ events: [notedEvent] })).html).not.toContain('alert');
 });

@@ -10,6 +10,7 @@ import { ScreenContent } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { usePreferences } from '../../../contexts/PreferencesContext';
+import { getDateRange } from '../../../domain/localTime';
 import type { Interval } from '../../../domain/noiseEvent';
 import { useDeviceTimeZone } from '../../../hooks/useClockValue';
 import { useReportSharing } from '../../../hooks/useReport';
@@ -32,7 +33,7 @@ export function ReportForm({ intervals }: { intervals: ReportIntervals }): React
 
   function describePeriod(interval: Interval | null): string {
     return interval
-      ? formatDateRange(interval, timeZone, 'shortWithYear', appLanguage)
+      ? formatDateRange(getDateRange(interval, timeZone), 'shortWithYear', appLanguage)
       : t('report.periodEmpty');
   }
 

@@ -8,7 +8,8 @@ import { ListRow } from '../../../components/ListRow';
 import { ScreenContent } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { usePreferences } from '../../../contexts/PreferencesContext';
-import { getSummarizedInterval, type Summary } from '../../../domain/summary';
+import type { DateRange } from '../../../domain/localTime';
+import type { Summary } from '../../../domain/summary';
 import { formatDateRange } from '../../../i18n/dateFormat';
 import { SPACING } from '../../../styles/theme';
 import { FigureGrid } from './FigureGrid';
@@ -17,17 +18,17 @@ import { NightShareCard } from './NightShareCard';
 
 interface SummaryContentProps {
   summary: Summary;
-  timeZone: string;
+  period: DateRange;
 }
 
-export function SummaryContent({ summary, timeZone }: SummaryContentProps): ReactNode {
+export function SummaryContent({ summary, period }: SummaryContentProps): ReactNode {
   const { t } = useTranslation();
   const { language } = usePreferences();
   const navigation = useNavigation();
-  const period = formatDateRange(getSummarizedInterval(summary), timeZone, 'short', language);
+  const periodLabel = formatDateRange(period, 'short', language);
   return (
     <ScreenContent>
-      <Section title={t('summary.period')} detail={period} isProminent>
+      <Section title={t('summary.period')} detail={periodLabel} isProminent>
         <View style={styles.cards}>
           <NightShareCard summary={summary} />
           <FigureGrid summary={summary} />
