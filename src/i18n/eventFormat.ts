@@ -8,14 +8,14 @@ import {
 import type { Language } from '../domain/settings';
 import { formatDate, formatDateWithOptionalYear } from './dateFormat';
 import { formatCoarseDuration, type Precision } from './durationFormat';
-import { formatTime, formatTimeRange } from './timeFormat';
+import { formatTime, formatTimeRange, selectPrecision } from './timeFormat';
 import { getTranslator } from '.';
 
 /** `9 Jan, 22:14–22:32`, or `9 Jan, from 22:14` for an open event. */
 export function formatEventDateAndTime(
   event: NoiseEvent,
   language: Language,
-  precision: Precision = 'minutes',
+  precision: Precision = isClosedEvent(event) ? selectPrecision(event) : 'minutes',
 ): string {
   const t = getTranslator(language);
   const date = formatDate(getLocalDate(event.startAt, event.timeZone), 'short', language);

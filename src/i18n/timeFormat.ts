@@ -1,9 +1,14 @@
 import { getTimeOfDayMs } from '../domain/localTime';
-import type { ClosedEvent } from '../domain/noiseEvent';
+import { getDurationMs, type ClosedEvent, type Interval } from '../domain/noiseEvent';
 import type { Language } from '../domain/settings';
-import { HOUR_MS } from '../domain/timeUnits';
+import { HOUR_MS, MINUTE_MS } from '../domain/timeUnits';
 import { formatClockDigits, type Precision } from './durationFormat';
 import { getTranslator } from '.';
+
+/** An interval of under a minute can be invisible in hh:mm. */
+export function selectPrecision(interval: Interval): Precision {
+  return getDurationMs(interval) < MINUTE_MS ? 'seconds' : 'minutes';
+}
 
 export function formatTime(
   instant: number,

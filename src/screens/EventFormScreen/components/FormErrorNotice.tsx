@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { usePreferences } from '../../../contexts/PreferencesContext';
-import { getDurationMs, type EventTimes } from '../../../domain/noiseEvent';
-import { MINUTE_MS } from '../../../domain/timeUnits';
+import type { EventTimes } from '../../../domain/noiseEvent';
 import type { EventFormError } from '../../../hooks/useEventForm';
 import { formatDate } from '../../../i18n/dateFormat';
 import { formatEventDateAndTime } from '../../../i18n/eventFormat';
+import { selectPrecision } from '../../../i18n/timeFormat';
 
 interface FormErrorNoticeProps {
   error: EventFormError;
@@ -19,9 +19,7 @@ export function FormErrorNotice({ error, onCorrect }: FormErrorNoticeProps): Rea
 
   if (error.code === 'overlap') {
     const { event, intersection } = error.overlap;
-    // An overlap of under a minute can be invisible in hh:mm.
-    const precision = getDurationMs(intersection) < MINUTE_MS ? 'seconds' : 'minutes';
-    const time = formatEventDateAndTime(event, language, precision);
+    const time = formatEventDateAndTime(event, language, selectPrecision(intersection));
     return <ErrorNotice message={t('eventForm.errors.overlap', { time })} />;
   }
 
