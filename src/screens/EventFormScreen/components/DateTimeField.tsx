@@ -84,7 +84,11 @@ export function DateTimeField({
             }}
             style={[styles.pickerButton, hasError && styles.invalid]}
           >
-            <AppText color={hasError ? 'danger' : 'textPrimary'} isNumeric>
+            <AppText
+              color={hasError ? 'danger' : 'textPrimary'}
+              isNumeric
+              maxFontSizeMultiplier={1.5}
+            >
               {displayValues[mode]}
             </AppText>
           </ScalingPressable>

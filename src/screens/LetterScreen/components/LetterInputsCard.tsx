@@ -7,8 +7,11 @@ import { RowCard } from '../../../components/Card';
 import { LETTER_TEMPLATES } from '../../../content/letterTemplates';
 import { LETTER_MAX_LENGTHS, type Letter, type LetterInputs } from '../../../domain/letter';
 import { SPACING } from '../../../styles/theme';
+import { useTextSize } from '../../../styles/typography';
 
 const INPUT_NAMES = ['recipient', 'building', 'signOff'] as const;
+/** With large text, an input that would be narrower than this wraps below its label. */
+const MIN_INPUT_WIDTH_EM = 11;
 
 interface LetterInputsCardProps {
   letter: Letter;
@@ -17,6 +20,7 @@ interface LetterInputsCardProps {
 
 export function LetterInputsCard({ letter, onChange }: LetterInputsCardProps): ReactNode {
   const { t } = useTranslation();
+  const flexBasis = MIN_INPUT_WIDTH_EM * useTextSize('paragraph').fontSize;
   const placeholders: LetterInputs = {
     recipient: LETTER_TEMPLATES[letter.language].defaultRecipient,
     building: t('letter.buildingPlaceholder'),
@@ -38,7 +42,7 @@ export function LetterInputsCard({ letter, onChange }: LetterInputsCardProps): R
             autoCapitalize="words"
             enterKeyHint="done"
             hasBorder={false}
-            style={styles.input}
+            style={[styles.input, { flexBasis }]}
           />
         </View>
       ))}
@@ -47,7 +51,12 @@ export function LetterInputsCard({ letter, onChange }: LetterInputsCardProps): R
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg },
-  label: { minWidth: 60 },
-  input: { flex: 1, minWidth: 0 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.lg,
+  },
+  label: { minWidth: 72, paddingRight: SPACING.sm },
+  input: { flexGrow: 1, flexShrink: 1, minWidth: 0, paddingHorizontal: 0 },
 });
