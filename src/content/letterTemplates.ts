@@ -75,7 +75,7 @@ const japaneseTemplate: LetterTemplate = {
   buildParagraphs: (fields) => [
     fields.subject,
     addHonorific(fields.recipient),
-    `いつもお世話になっております。${fields.building ? `${fields.building}の` : ''}居住者です。`,
+    `いつもお世話になっております。\n${fields.building || '当建物'}の居住者です。`,
     fields.isRepeated
       ? `このところ、自宅にいると${JAPANESE_SOUNDS[fields.category]}が繰り返し聞こえるため、ご相談したくご連絡いたしました。記録した内容は次のとおりです。`
       : `先日、自宅にいる際に${JAPANESE_SOUNDS[fields.category]}が聞こえたため、ご相談したくご連絡いたしました。記録した内容は次のとおりです。`,

@@ -101,7 +101,7 @@ export const ja: Catalogue = {
     endsNextDay: '翌日に終了',
     delete: 'この記録を削除',
     deleteTitle: '記録を削除しますか？',
-    deleteMessage: '{{time}}の記録を削除します。元には戻せません。',
+    deleteMessage: '{{time}}の\n記録を削除します。\n元には戻せません。',
     deleted: '記録を削除しました',
   },
   eventForm: {
@@ -258,8 +258,7 @@ export const ja: Catalogue = {
   deleteAll: {
     action: 'すべてのデータを削除',
     title: 'すべて削除しますか？',
-    message:
-      '{{events}}の記録と相談文を削除します。元には戻せません。\n「DELETE」と入力してください。',
+    message: '{{events}}の記録と相談文を完全に削除します。「DELETE」と入力してください。',
     allEvents: 'すべて',
     inputLabel: 'DELETEと入力',
     done: 'すべて削除しました',
@@ -309,7 +308,7 @@ export const ja: Catalogue = {
     periodEmpty: '記録なし',
     contents: '内容',
     includeNotes: 'メモを含める',
-    includeNotesDetail: '写しが相手方に渡ることがあります',
+    includeNotesDetail: '相手方が読む場合があります',
     noEvents: 'この期間の記録はありません。',
     create: 'PDFを作成して共有',
     creating: 'PDFを作成しています…',
