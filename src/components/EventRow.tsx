@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { usePreferences } from '../contexts/PreferencesContext';
@@ -26,7 +26,7 @@ interface EventRowProps {
 }
 
 /** Opens the event form when pressed. */
-export function EventRow({
+export const EventRow = memo(function EventRow({
   event,
   dateLabel,
   isHighlighted = false,
@@ -86,7 +86,7 @@ export function EventRow({
       </View>
     </Pressable>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   row: {
