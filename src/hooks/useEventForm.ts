@@ -20,16 +20,17 @@ import {
   type SaveError,
   type SaveResult,
 } from '../services/eventEditing';
-import { useLatestEvent } from './useEventQueries';
 import { useExclusiveMutation } from './useExclusiveMutation';
 import { useRecordRefresh } from './useRecordRefresh';
 import { useWriteErrorHandler } from './useWriteErrorHandler';
 
 export type EventFormError = SaveError | { code: 'invalidDuration' };
 
-interface EventFormOptions {
-  /** `null` for a new event. */
+export interface EventFormOptions {
+  /** The event as it was when the form opened; `null` for a new event. */
   event: NoiseEvent | null;
+  /** The same event as it is stored now; `null` once deleted. */
+  latestEvent?: NoiseEvent | null;
   isClosing: boolean;
 }
 
@@ -44,12 +45,11 @@ interface EventForm {
   submitForm: () => void;
 }
 
-export function useEventForm({ event, isClosing }: EventFormOptions): EventForm {
+export function useEventForm({ event, latestEvent, isClosing }: EventFormOptions): EventForm {
   const services = useServices();
   const { t } = useTranslation();
   const { settings } = useTimerState();
   const refreshRecord = useRecordRefresh();
-  const latestEvent = useLatestEvent(event?.id);
 
   const [openedAt] = useState(() => services.clock.getCurrentTimeMs());
   const [initialValues] = useState(() =>

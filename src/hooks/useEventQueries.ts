@@ -1,6 +1,5 @@
 import {
   keepPreviousData,
-  skipToken,
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
@@ -47,21 +46,11 @@ export function useEventSections(): UseInfiniteQueryResult<EventSection[]> {
   });
 }
 
-/** Loads the event once per mount and never refetches it, so a form's initial values are stable. */
-export function useEventSnapshot(eventId: string): UseQueryResult<NoiseEvent | null> {
+/** `null` once deleted. The key is per mount, so that a form never starts from a cached row. */
+export function useEvent(eventId: string): UseQueryResult<NoiseEvent | null> {
   const services = useServices();
   return useQuery({
-    queryKey: QUERY_KEYS.eventSnapshot(eventId, useId()),
+    queryKey: QUERY_KEYS.event(eventId, useId()),
     queryFn: () => loadEvent(services, eventId),
-    staleTime: Infinity,
   });
-}
-
-/** The event as it is stored now: `null` once deleted, and `undefined` until it has loaded. */
-export function useLatestEvent(eventId: string | undefined): NoiseEvent | null | undefined {
-  const services = useServices();
-  return useQuery({
-    queryKey: QUERY_KEYS.event(eventId),
-    queryFn: eventId ? () => loadEvent(services, eventId) : skipToken,
-  }).data;
 }

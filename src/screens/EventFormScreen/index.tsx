@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageView } from '../../components/MessageView';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { useEventSnapshot } from '../../hooks/useEventQueries';
+import type { NoiseEvent } from '../../domain/noiseEvent';
+import { useEvent } from '../../hooks/useEventQueries';
 import type { StackScreenProps } from '../../navigation/routes';
 import { EventForm } from './components/EventForm';
 
@@ -15,16 +16,17 @@ function StoredEventForm({
   isClosing: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  const query = useEventSnapshot(eventId);
+  const query = useEvent(eventId);
+  // Once loaded, the form stays mounted, so that a failed refetch loses no input.
+  const [initialEvent, setInitialEvent] = useState<NoiseEvent | null>(null);
+  if (!initialEvent && query.data) setInitialEvent(query.data);
+
+  if (initialEvent) {
+    return <EventForm event={initialEvent} latestEvent={query.data} isClosing={isClosing} />;
+  }
   return (
     <QueryView query={query}>
-      {(event) =>
-        event ? (
-          <EventForm event={event} isClosing={isClosing} />
-        ) : (
-          <MessageView icon="trash-outline" title={t('eventForm.errors.eventMissing')} />
-        )
-      }
+      {() => <MessageView icon="trash-outline" title={t('eventForm.errors.eventMissing')} />}
     </QueryView>
   );
 }

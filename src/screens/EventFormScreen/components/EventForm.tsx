@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,34 +12,31 @@ import { CategoryChips } from '../../../components/CategoryChips';
 import { DeleteEventDialog } from '../../../components/DeleteEventDialog';
 import { ScreenContent } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import { MAX_NOTE_LENGTH, type NoiseEvent } from '../../../domain/noiseEvent';
-import { useEventForm } from '../../../hooks/useEventForm';
+import { MAX_NOTE_LENGTH } from '../../../domain/noiseEvent';
+import { useEventForm, type EventFormOptions } from '../../../hooks/useEventForm';
 import { ClosingHint } from './ClosingHint';
 import { DiscardGuard } from './DiscardGuard';
 import { EventOrigin } from './EventOrigin';
 import { FormErrorNotice } from './FormErrorNotice';
 import { TimesCard } from './TimesCard';
 
-interface EventFormProps {
-  /** `null` for a new event. */
-  event: NoiseEvent | null;
-  isClosing: boolean;
-}
-
-export function EventForm({ event, isClosing }: EventFormProps): ReactNode {
+export function EventForm({ event, latestEvent, isClosing }: EventFormOptions): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { values, error, isDirty, isSaving, isFinished, dispatch, submitForm } = useEventForm({
     event,
+    latestEvent,
     isClosing,
   });
 
-  // Runs after the render that disables DiscardGuard and closes the delete dialog.
+  // Runs after the render that disables DiscardGuard and closes the delete dialog. A form below
+  // another waits for focus, because goBack pops the top screen.
   useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
+    if (isFinished && isFocused) navigation.goBack();
+  }, [isFinished, isFocused, navigation]);
 
   useEffect(() => {
     if (!error) return;
