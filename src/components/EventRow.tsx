@@ -14,6 +14,7 @@ import { AppText } from './AppText';
 import { CATEGORY_ICONS } from './categoryIcons';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
+import { useRowStyles } from './useRowStyles';
 
 interface EventRowProps {
   event: ClosedEvent;
@@ -34,6 +35,7 @@ export const EventRow = memo(function EventRow({
   onDelete,
 }: EventRowProps): ReactNode {
   const styles = useStyles();
+  const rowStyles = useRowStyles();
   const { t } = useTranslation();
   const { language } = usePreferences();
   const navigation = useNavigation();
@@ -59,7 +61,7 @@ export const EventRow = memo(function EventRow({
       onAccessibilityAction={onDelete}
       disabled={isDisabled}
       onPress={() => navigation.navigate('EventForm', { eventId: event.id })}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={({ pressed }) => [rowStyles.row, styles.row, pressed && rowStyles.pressed]}
     >
       {isHighlighted && <View testID="event-row-highlight" style={styles.highlight} />}
       <IconTile icon={CATEGORY_ICONS[event.category]} />
@@ -89,16 +91,7 @@ export const EventRow = memo(function EventRow({
 });
 
 const useStyles = createStyleHook(({ colors }) => ({
-  row: {
-    minHeight: 64,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    backgroundColor: colors.surface,
-  },
-  pressed: { backgroundColor: colors.divider },
+  row: { paddingHorizontal: SPACING.md, backgroundColor: colors.surface },
   highlight: {
     position: 'absolute',
     inset: 0,

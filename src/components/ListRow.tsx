@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
-import { createStyleHook } from '../styles/createStyleHook';
+import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
 import { SPACING, type Tone } from '../styles/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { useRowStyles } from './useRowStyles';
 
 interface ListRowProps extends Pick<
   PressableProps,
@@ -32,7 +32,7 @@ export function ListRow({
   role = 'button',
   ...pressableProps
 }: ListRowProps): ReactNode {
-  const styles = useStyles();
+  const rowStyles = useRowStyles();
   const content = (
     <>
       <IconTile icon={icon} tone={tone} />
@@ -52,13 +52,13 @@ export function ListRow({
       </View>
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyles.row}>{content}</View>;
   return (
     <Pressable
       role={role}
       aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={({ pressed }) => [rowStyles.row, pressed && rowStyles.pressed]}
       {...pressableProps}
     >
       {content}
@@ -67,16 +67,7 @@ export function ListRow({
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
-  row: {
-    minHeight: 64,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
-  pressed: { backgroundColor: colors.divider },
+const styles = StyleSheet.create({
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -86,4 +77,4 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   text: { flexGrow: 1, flexShrink: 1 },
   wrappingText: { flexBasis: '50%' },
-}));
+});
