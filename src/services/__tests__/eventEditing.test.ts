@@ -23,18 +23,27 @@ function addEvent(services: TestServices, start: string, end: string, note = '')
 
 describe('addManualEvent', () => {
   it.each([
-    ['10:00', '09:00', 'endBeforeStart'],
-    ['10:00', '10:00', 'endBeforeStart'],
-    ['10:00', '10:00:00.999', 'tooShort'],
-    ['01:00', '13:00:00.001', 'tooLong'],
-    ['18:01', '18:05', 'startInFuture'],
-    ['17:55', '18:00:00.001', 'endInFuture'],
-  ])('refuses %s–%s at 18:00 with %s', async (start, end, code) => {
+    ['10:00', '09:00', 'endBeforeStart', undefined],
+    ['10:00', '10:00', 'endBeforeStart', undefined],
+    ['10:00', '10:00:00.999', 'tooShort', undefined],
+    ['01:00', '13:00:00.001', 'tooLong', undefined],
+    [
+      '18:01',
+      '18:05',
+      'startInFuture',
+      {
+        kind: 'bothPreviousDay',
+        date: '2027-01-08',
+        ...buildInterval('2027-01-08T18:01+09:00', '2027-01-08T18:05+09:00'),
+      },
+    ],
+    ['17:55', '18:00:00.001', 'endInFuture', undefined],
+  ])('refuses %s–%s at 18:00 with %s', async (start, end, code, correction) => {
     const services = await createTestServices({ now: '18:00' });
 
-    expect(await addEvent(services, start, end)).toMatchObject({
+    expect(await addEvent(services, start, end)).toEqual({
       status: 'refused',
-      error: { code },
+      error: { code, correction },
     });
     expect(await readStoredEvents(services)).toEqual([]);
   });
