@@ -39,7 +39,7 @@ export function DevicePanel({ device }: { device: FakeDevice }): ReactNode {
       {notification && (
         <>
           <h2>Notification</h2>
-          <pre id="notification">{`${notification.title}\n${notification.body}`}</pre>
+          <pre>{`${notification.title}\n${notification.body}`}</pre>
           <button onClick={() => device.pressNotificationStop(notification.eventId)}>
             {notification.stopLabel}
           </button>

@@ -36,6 +36,7 @@ export function FigureValue({ value, unit, variant, color }: FigureValueProps): 
               variant="small"
               weight="semibold"
               maxFontSizeMultiplier={MAX_FONT_SCALE}
+              // Drops the fixed line height, which would also apply to the enclosing text.
               adjustsFontSizeToFit
             >
               {part}
